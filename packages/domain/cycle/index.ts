@@ -1,0 +1,2 @@
+export * from "./cycleSettings";
+export * from "./phase";

@@ -1,0 +1,4 @@
+export * from "./dayLogEditSchema";
+export * from "./dayLogOptions";
+export * from "./dayLogSchema";
+export * from "./listSymptoms";

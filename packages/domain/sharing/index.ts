@@ -1,0 +1,2 @@
+export * from "./sharedDaySchema";
+export * from "./sharingSettings";

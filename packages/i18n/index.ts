@@ -1,0 +1,3 @@
+export * from "./createFormatter";
+export * from "./createI18n";
+export * from "./language";
