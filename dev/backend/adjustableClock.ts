@@ -1,0 +1,24 @@
+import type { Clock } from "@twotide/domain";
+
+export type AdjustableClock = Clock & {
+  /** `null` returns to the time of the base clock. */
+  setNow: (instant: Date | string | null) => void;
+  advanceTime: (durationMs: number) => void;
+};
+
+const SYSTEM_CLOCK: Clock = { getNow: () => new Date() };
+
+/** Keeps an offset from `baseClock`, so it runs or stands still as `baseClock` does. */
+export function createAdjustableClock(baseClock: Clock = SYSTEM_CLOCK): AdjustableClock {
+  let offsetMs = 0;
+
+  return {
+    getNow: () => new Date(baseClock.getNow().getTime() + offsetMs),
+    setNow: (instant) => {
+      offsetMs = instant === null ? 0 : new Date(instant).getTime() - baseClock.getNow().getTime();
+    },
+    advanceTime: (durationMs) => {
+      offsetMs += durationMs;
+    },
+  };
+}
