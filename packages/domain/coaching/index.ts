@@ -1,1 +1,3 @@
-export {};
+export * from "./listSuggestions";
+export * from "./openerIds";
+export * from "./suggestionIds";
