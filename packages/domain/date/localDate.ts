@@ -2,6 +2,8 @@ import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 import * as z from "zod";
 
+import { DAY_MS } from "./clock";
+
 dayjs.extend(utc);
 
 /** A calendar day as `YYYY-MM-DD`, without a time zone. String order is chronological order. */
@@ -20,13 +22,29 @@ export const localDateSchema = z.iso
     `Expected a date from ${MIN_DATE} to ${MAX_DATE}`,
   );
 
+// Cycle analysis calls addDays and countDaysBetween for every cycle, so they bypass dayjs.
+// Date.parse reads a date-only string as UTC midnight, where every day lasts DAY_MS.
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return dayjs.utc(date).add(dayCount, "day").format("YYYY-MM-DD");
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Returns a negative count when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+export function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left > right ? left : right;
+}
+
+/** Sorts records from the earliest `date` to the latest. */
+export function compareByDate(left: { date: LocalDate }, right: { date: LocalDate }): number {
+  if (left.date > right.date) return 1;
+  return left.date < right.date ? -1 : 0;
 }
 
 /** Both bounds are inclusive. Returns an empty array when `endDate` precedes `startDate`. */

@@ -1,1 +1,2 @@
-export {};
+export type { PatternAlert } from "./listPatternAlerts";
+export * from "./listPatterns";

@@ -1,2 +1,4 @@
+export * from "./buildSharedDay";
+export * from "./isHistoryWindowSufficient";
 export * from "./sharedDaySchema";
 export * from "./sharingSettings";
