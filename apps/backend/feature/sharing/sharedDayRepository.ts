@@ -1,0 +1,37 @@
+import { sharedDays } from "@twotide/drizzle";
+import { eq, sql } from "drizzle-orm";
+
+import type { QueryExecutor } from "../../infra/database/queryExecutor";
+
+export type SharedDayRow = typeof sharedDays.$inferSelect;
+
+/** The row is read together with its link, by `LinkRepository.findActiveLink`. */
+export type SharedDayRepository = {
+  /** Inserts the row, or replaces the tracker's. */
+  saveSharedDay: (sharedDay: SharedDayRow) => Promise<void>;
+  deleteSharedDay: (trackerId: string) => Promise<void>;
+};
+
+export function createSharedDayRepository(database: QueryExecutor): SharedDayRepository {
+  const saveQuery = database
+    .insert(sharedDays)
+    .values({
+      trackerId: sql.placeholder("trackerId"),
+      date: sql.placeholder("date"),
+      fields: sql.placeholder("fields"),
+    })
+    .onConflictDoUpdate({
+      target: sharedDays.trackerId,
+      set: { date: sql`excluded.date`, fields: sql`excluded.fields` },
+    })
+    .prepare("save_shared_day");
+
+  return {
+    async saveSharedDay(sharedDay) {
+      await saveQuery.execute(sharedDay);
+    },
+    async deleteSharedDay(trackerId) {
+      await database.delete(sharedDays).where(eq(sharedDays.trackerId, trackerId));
+    },
+  };
+}
