@@ -26,13 +26,14 @@ export type RejectedEdit = DayLogChange & { id: string };
 
 /** The server snapshot with the queue applied on top. An unchanged part keeps its identity. */
 export type SyncState = Account & {
-  /** Sorted by ascending date. */
+  /** The non-empty logs, sorted by ascending date. */
   dayLogs: DayLog[];
   cycleSettings: CycleSettings;
   sharingSettings: SharingSettings;
   anniversaries: Anniversary[];
   /** Stored on this device only, and never part of a request. */
   intimateDates: LocalDate[];
+  /** Counts each of `pendingDates` once, and each other queued edit. */
   pendingEditCount: number;
   /** The dates whose logs have queued edits, ascending. */
   pendingDates: LocalDate[];
@@ -50,8 +51,11 @@ export type SyncState = Account & {
   hasStorageFailure: boolean;
 };
 
-/** Each updates the state synchronously, and resolves once the storage write has settled. */
-type LocalActions = {
+/**
+ * Each updates the state synchronously, and resolves once the storage write has settled. An
+ * argument that fails its schema rejects with a ZodError and changes nothing.
+ */
+export type LocalActions = {
   editDayLogs: (changes: DayLogChange[]) => Promise<void>;
   updateCycleSettings: (changes: Partial<CycleSettings>) => Promise<void>;
   saveAnniversary: (anniversary: Anniversary) => Promise<void>;
@@ -65,7 +69,7 @@ type LocalActions = {
 };
 
 /** Each needs a connection, and rejects with an ApiError. */
-type OnlineActions = {
+export type OnlineActions = {
   enableSharing: (category: SharingCategory) => Promise<void>;
   unhideToday: () => Promise<void>;
   createLinkCode: () => Promise<LinkCode>;

@@ -1,0 +1,78 @@
+import type { Account, Link, PutSharingRequest } from "@twotide/contracts";
+import { getDateInTimeZone } from "@twotide/domain";
+
+import { replayQueue } from "../network/replayQueue";
+import type { SyncContext } from "../network/syncContext";
+import type { Origin } from "../queue/queuedEdit";
+import { clearRecords } from "../replica/clearRecords";
+import type { OnlineActions } from "../syncStore";
+
+export function createOnlineActions(
+  context: SyncContext,
+  syncChanges: () => Promise<void>,
+): OnlineActions {
+  const { api, clock, replica, queue, connection } = context;
+
+  /** Sharing more must wait, or it could reveal a value that a queued edit removes. */
+  async function drainQueue(): Promise<void> {
+    await replayQueue(context);
+    while (replica.getData().queuedEdits.length > 0) {
+      await queue.waitForDeferrals();
+      await replayQueue(context);
+    }
+  }
+
+  async function liftRestriction(request: PutSharingRequest): Promise<void> {
+    await drainQueue();
+    await connection.runTask(async () => {
+      await replica.updateData({ sharingSettings: await api.putSharing(request) });
+    });
+  }
+
+  function updateAccount(changes: Partial<Account>): Promise<void> {
+    return replica.updateData({ account: { ...replica.getData().account, ...changes } });
+  }
+
+  /** A link change also changes the entitlement. It stands even if that refresh fails. */
+  async function applyLinkChange(link: Link | null): Promise<void> {
+    await updateAccount(await api.getAccount().catch(() => ({ link })));
+    void syncChanges();
+  }
+
+  async function deleteRecords(): Promise<void> {
+    const { queuedEdits, rejectedEdits, intimateDays } = replica.getData();
+    const deletedRecords = new Set<Origin>([...queuedEdits, ...rejectedEdits, ...intimateDays]);
+    const { recordsEpoch } = await api.deleteRecords();
+    await replica.updateData(
+      clearRecords(replica.getData(), recordsEpoch, (record) => !deletedRecords.has(record)),
+    );
+    void syncChanges();
+  }
+
+  return {
+    enableSharing: (category) => liftRestriction({ [category]: true }),
+    unhideToday: () =>
+      liftRestriction({ unhideDate: getDateInTimeZone(clock.getNow(), clock.getTimeZone()) }),
+    createLinkCode: async () => {
+      await drainQueue();
+      return connection.runTask(() => api.createLinkCode());
+    },
+    joinLink: (code) =>
+      connection.runTask(async () => {
+        const link = await api.joinLink(code);
+        await applyLinkChange(link);
+        return link;
+      }),
+    endLink: () =>
+      connection.runTask(async () => {
+        await api.endLink();
+        await applyLinkChange(null);
+      }),
+    deleteRecords: () => connection.runTask(deleteRecords),
+    submitReceipt: (receipt) =>
+      connection.runTask(async () => {
+        await updateAccount({ entitlement: await api.submitReceipt(receipt) });
+      }),
+    refreshAccount: () => connection.runTask(async () => updateAccount(await api.getAccount())),
+  };
+}

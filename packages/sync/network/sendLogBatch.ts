@@ -1,0 +1,39 @@
+import { omitSupersededFields } from "../queue/omitSupersededFields";
+import type { QueuedLogEdit } from "../queue/queuedEdit";
+import { isLogEdit } from "../queue/queuedEdit";
+import { upsertDayLogs } from "../replica/dayLogsByMonth";
+import { isRejectionError } from "./apiErrors";
+import type { SyncContext } from "./syncContext";
+
+function moveToRejectedEdits({ replica, queue }: SyncContext, edit: QueuedLogEdit): Promise<void> {
+  // A restart can replay an edit that is already in the list.
+  const otherEdits = replica.getData().rejectedEdits.filter(({ id }) => id !== edit.id);
+  return queue.removeEdits([edit], { rejectedEdits: [...otherEdits, edit] });
+}
+
+/**
+ * Returns `needsSplit` when the server rejected a `batch` of several edits, which all stay queued.
+ * A single rejected edit moves to the rejected list.
+ */
+export async function sendLogBatch(
+  context: SyncContext,
+  batch: QueuedLogEdit[],
+): Promise<{ needsSplit: boolean }> {
+  const { api, replica, queue } = context;
+  const { queuedEdits, dayLogsByMonth, cursor } = replica.getData();
+  const deferredEdits = queuedEdits
+    .filter(isLogEdit)
+    .filter(({ firstDeferredId }) => firstDeferredId !== undefined);
+  try {
+    const { dayLogs } = await api.putDayLogBatch({
+      edits: batch.map((edit) => omitSupersededFields(edit, deferredEdits)),
+      recordsEpoch: cursor.recordsEpoch,
+    });
+    await queue.removeEdits(batch, { dayLogsByMonth: upsertDayLogs(dayLogsByMonth, dayLogs) });
+  } catch (error) {
+    if (!isRejectionError(error)) throw error;
+    if (batch.length > 1) return { needsSplit: true };
+    if (batch[0]) await moveToRejectedEdits(context, batch[0]);
+  }
+  return { needsSplit: false };
+}

@@ -1,0 +1,93 @@
+import type { Anniversary, LocalDate, SharingCategory } from "@twotide/domain";
+
+import { isLogEdit, type QueuedEdit } from "../queue/queuedEdit";
+import type { SyncState } from "../syncStore";
+import { applyLogEdit, listDayLogs } from "./dayLogsByMonth";
+import type { LocalData } from "./localData";
+
+type DerivedState = Omit<SyncState, "connectionStatus" | "isSyncing" | "hasStorageFailure">;
+
+function sortUniqueDates(dates: LocalDate[]): LocalDate[] {
+  return [...new Set(dates)].sort();
+}
+
+export function removeAnniversary(anniversaries: Anniversary[], id: string): Anniversary[] {
+  return anniversaries.filter((anniversary) => anniversary.id !== id);
+}
+
+export function upsertAnniversary(
+  anniversaries: Anniversary[],
+  anniversary: Anniversary,
+): Anniversary[] {
+  return [...removeAnniversary(anniversaries, anniversary.id), anniversary];
+}
+
+function compareAnniversaries(left: Anniversary, right: Anniversary): number {
+  return left.month - right.month || left.day - right.day || (left.id < right.id ? -1 : 1);
+}
+
+function summarizeQueue(
+  queuedEdits: QueuedEdit[],
+): Pick<SyncState, "pendingDates" | "pendingEditCount"> {
+  const logEdits = queuedEdits.filter(isLogEdit);
+  const pendingDates = sortUniqueDates(logEdits.map(({ date }) => date));
+  const settingEditCount = queuedEdits.length - logEdits.length;
+  return { pendingDates, pendingEditCount: pendingDates.length + settingEditCount };
+}
+
+/** Applies the queue on top of the snapshot. */
+export function deriveState(data: LocalData): DerivedState {
+  const dayLogsByMonth = new Map(data.dayLogsByMonth);
+  const sharingSettings = { ...data.sharingSettings };
+  const pendingRestrictions = new Set<SharingCategory>();
+  const pendingHiddenDates: LocalDate[] = [];
+  let { cycleSettings, anniversaries } = data;
+  let { user } = data.account;
+
+  for (const edit of data.queuedEdits) {
+    switch (edit.type) {
+      case "editDayLog":
+        applyLogEdit(dayLogsByMonth, edit);
+        break;
+      case "updateCycleSettings":
+        cycleSettings = { ...cycleSettings, ...edit.changes };
+        break;
+      case "updateProfile":
+        user = { ...user, ...edit.changes };
+        break;
+      case "saveAnniversary":
+        anniversaries = upsertAnniversary(anniversaries, edit.anniversary);
+        break;
+      case "deleteAnniversary":
+        anniversaries = removeAnniversary(anniversaries, edit.anniversaryId);
+        break;
+      case "disableSharing":
+        sharingSettings[edit.category] = false;
+        pendingRestrictions.add(edit.category);
+        break;
+      case "hideDate":
+        sharingSettings.hiddenDates = sortUniqueDates([...sharingSettings.hiddenDates, edit.date]);
+        pendingHiddenDates.push(edit.date);
+        break;
+    }
+  }
+
+  return {
+    ...data.account,
+    ...summarizeQueue(data.queuedEdits),
+    user,
+    dayLogs: listDayLogs(dayLogsByMonth),
+    cycleSettings,
+    sharingSettings,
+    anniversaries: [...anniversaries].sort(compareAnniversaries),
+    intimateDates: data.intimateDays.map(({ date }) => date).sort(),
+    hasCompletedPull: data.cursor.hasCompletedPull,
+    pendingHiddenDates: sortUniqueDates(pendingHiddenDates),
+    pendingRestrictions: [...pendingRestrictions],
+    rejectedEdits: data.rejectedEdits.map(({ id, date, changedFields }) => ({
+      id: String(id),
+      date,
+      changedFields,
+    })),
+  };
+}
