@@ -1,1 +1,2 @@
+export * from "./anniversaryOccurrences";
 export * from "./anniversarySchema";

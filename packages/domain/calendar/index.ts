@@ -1,1 +1,3 @@
-export {};
+export * from "./cyclePosition";
+export * from "./listCalendarDays";
+export * from "./predictedRanges";

@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from "../date";
+import { countDaysBetween, type LocalDate, listDates } from "../date";
 import type { CycleLog, Period } from "./cycleTypes";
 import { getCycleDay } from "./findCycle";
 
@@ -12,6 +12,10 @@ export function isPeriodOpen(period: Period, date: LocalDate): boolean {
     getCycleDay(period, date) <= PERIOD_EXPIRY_CYCLE_DAY ||
     countDaysBetween(period.lastMarkedDate, date) - 1 <= MAX_UNMARKED_DAY_COUNT
   );
+}
+
+export function listPeriodDates({ startDate, lastMarkedDate }: Period): LocalDate[] {
+  return listDates(startDate, lastMarkedDate);
 }
 
 /** Returns one period per start, oldest first. Marks with no open period are ignored. */

@@ -1,1 +1,5 @@
-export {};
+export * from "./periodButtons";
+export * from "./periodSelection";
+export * from "./periodTypes";
+export * from "./planPeriodAction";
+export * from "./unloggedPeriod";

@@ -1,1 +1,4 @@
-export {};
+export * from "./buildReport";
+export type { CycleBar, CycleChart } from "./cycleChart";
+export type { MoodShare } from "./moodDistribution";
+export type { SymptomChart, SymptomFrequency } from "./symptomChart";

@@ -1,0 +1,34 @@
+import { type Cycle, findCycle } from "../cycle";
+import { addDays, type LocalDate } from "../date";
+import { findDayLog } from "../dayLog";
+import type { PeriodAction, PeriodContext } from "./periodTypes";
+
+export type PeriodButtonState = {
+  /** The marks that count on this date. A one-day period has both `start` and `end`. */
+  loggedActions: PeriodAction[];
+  /** The likely next tap, or `null` on a date that is a period day already. */
+  suggestedAction: PeriodAction | null;
+  /** Also `true` on an unmarked day between two marks, where `loggedActions` is empty. */
+  isPeriodDay: boolean;
+};
+
+function suggestAction(cycle: Cycle | undefined, date: LocalDate): PeriodAction {
+  if (!cycle || cycle.endDate !== null || date > addDays(cycle.lastPeriodDate, 1)) return "start";
+  return date < cycle.lastPeriodDate ? "ongoing" : "end";
+}
+
+export function getPeriodButtonState({
+  sortedDayLogs,
+  analysis,
+  date,
+}: PeriodContext & { date: LocalDate }): PeriodButtonState {
+  const cycle = findCycle(analysis.cycles, date);
+  if (!cycle || date > cycle.lastMarkedDate) {
+    return { loggedActions: [], suggestedAction: suggestAction(cycle, date), isPeriodDay: false };
+  }
+  const loggedActions: PeriodAction[] = [];
+  if (date === cycle.startDate) loggedActions.push("start");
+  if (findDayLog(sortedDayLogs, date)?.periodFlag === "ongoing") loggedActions.push("ongoing");
+  if (date === cycle.endDate) loggedActions.push("end");
+  return { loggedActions, suggestedAction: null, isPeriodDay: true };
+}

@@ -1,0 +1,65 @@
+import {
+  type DayLog,
+  type ExerciseType,
+  GYN_FLAGS,
+  type GynFlag,
+  isSuggestedCraving,
+  listSymptoms,
+  type Severity,
+  type SuggestedCraving,
+  type SymptomId,
+} from "../dayLog";
+
+export const SEARCH_CATEGORIES = [
+  "symptoms",
+  "gynecology",
+  "notes",
+  "cravings",
+  "exercise",
+] as const;
+export type SearchCategory = (typeof SEARCH_CATEGORIES)[number];
+
+/** Returns the names of stored IDs in the user's language. */
+export type SearchLabels = {
+  getSymptomLabel: (symptomId: SymptomId) => string;
+  getGynLabel: (flag: GynFlag) => string;
+  getCravingLabel: (craving: SuggestedCraving) => string;
+  getExerciseLabel: (exerciseType: ExerciseType) => string;
+};
+
+/** A label or typed text. Only a symptom has `severity`. */
+export type SearchEntry = { text: string; severity?: Severity };
+
+function createEntries(texts: (string | null)[]): SearchEntry[] {
+  return texts.flatMap((text) => (text ? { text } : []));
+}
+
+export function listSearchEntries(
+  dayLog: DayLog,
+  category: SearchCategory,
+  labels: SearchLabels,
+): SearchEntry[] {
+  const { gyn, cravings, exerciseType, exerciseCustom } = dayLog;
+  switch (category) {
+    case "symptoms":
+      return listSymptoms(dayLog.symptoms).map(({ symptomId, severity }) => ({
+        text: labels.getSymptomLabel(symptomId),
+        severity,
+      }));
+    case "gynecology":
+      return createEntries([
+        ...GYN_FLAGS.filter((flag) => gyn[flag]).map(labels.getGynLabel),
+        gyn.notes,
+      ]);
+    case "notes":
+      return createEntries([dayLog.notes]);
+    case "cravings":
+      return createEntries(
+        cravings.map((text) => (isSuggestedCraving(text) ? labels.getCravingLabel(text) : text)),
+      );
+    case "exercise": {
+      const isBuiltIn = exerciseType !== null && exerciseType !== "custom";
+      return createEntries([isBuiltIn ? labels.getExerciseLabel(exerciseType) : exerciseCustom]);
+    }
+  }
+}
