@@ -13,7 +13,7 @@ import {
  * The rotation skips one entry at this interval. Without the skip, a cycle length that shares a
  * factor with a list's length would select the same few entries in every cycle.
  */
-const SKIP_INTERVAL_DAYS = 97;
+const SKIP_INTERVAL_DAYS = 19;
 
 /** Advances by one or two entries a day, so a list of three or more never repeats its first entry. */
 function rotateByDate(suggestionIds: readonly SuggestionId[], date: LocalDate): SuggestionId[] {
