@@ -1,0 +1,122 @@
+import type { DayLogBatchRequest, DayLogsResponse, RecordsEpochResponse } from "@twotide/contracts";
+import {
+  addDays,
+  createEmptyDayLog,
+  type DayLog,
+  type DayLogEdit,
+  DEFAULT_CYCLE_SETTINGS,
+  getDateInTimeZone,
+  type LocalDate,
+  mergeDayLogEdit,
+} from "@twotide/domain";
+
+import { AppError } from "../../appError";
+import type { AppDependencies } from "../../dependencies";
+import type { UserRow } from "../account/accountRepository";
+import { EMPTY_EDIT_TIMES, resolveEditTime } from "../tracker/editTimes";
+import { rebuildDerivedData } from "../tracker/rebuildDerivedData";
+import { assertCurrentEpoch, requireTracker } from "../tracker/trackerRow";
+import type { StoredDayLog } from "./dayLogRepository";
+
+const PAGE_SIZE = 500;
+const ALLOWED_SKEW_DAY_COUNT = 1;
+
+function assertNoFutureDate(edits: DayLogEdit[], today: LocalDate): void {
+  const latestDate = addDays(today, ALLOWED_SKEW_DAY_COUNT);
+  const futureEdit = edits.find(({ date }) => date > latestDate);
+  if (!futureEdit) return;
+  throw new AppError(
+    "invalid_request",
+    `date: expected ${latestDate} or earlier, received ${futureEdit.date}`,
+  );
+}
+
+function applyEdit(
+  stored: StoredDayLog | undefined,
+  edit: DayLogEdit,
+  revision: number,
+  now: Date,
+): StoredDayLog {
+  const editTimes = stored?.editTimes ?? EMPTY_EDIT_TIMES;
+  const { editedAt, adjustments } = resolveEditTime(editTimes, edit.editedAt, now);
+  const { dayLog, fieldEditedAt } = mergeDayLogEdit(
+    { dayLog: stored?.dayLog ?? createEmptyDayLog(edit.date), fieldEditedAt: editTimes.fields },
+    { ...edit, editedAt },
+  );
+  return { dayLog, editTimes: { fields: fieldEditedAt, adjustments }, revision };
+}
+
+/** Applies all of `edits` in order, or none. Returns one merged log per edited date. */
+export async function saveDayLogEdits(
+  { runTransaction, clock }: AppDependencies,
+  user: UserRow,
+  { edits, recordsEpoch }: DayLogBatchRequest,
+): Promise<DayLog[]> {
+  const now = clock.getNow();
+  const today = getDateInTimeZone(now, user.timeZone);
+  assertNoFutureDate(edits, today);
+
+  return runTransaction(async (repositories) => {
+    const tracker = requireTracker(
+      await repositories.tracker.reserveRevisions(user.id, edits.length),
+    );
+    assertCurrentEpoch(tracker, recordsEpoch);
+
+    const firstRevision = tracker.revision - edits.length + 1;
+    const dayLogByDate = new Map<LocalDate, DayLog>();
+    for (const [index, edit] of edits.entries()) {
+      const stored = await repositories.dayLog.findDayLog(user.id, edit.date);
+      const edited = applyEdit(stored, edit, firstRevision + index, now);
+      await repositories.dayLog.saveDayLog(user.id, edited);
+      dayLogByDate.set(edit.date, edited.dayLog);
+    }
+
+    const dayLogs = [...dayLogByDate.values()];
+    await rebuildDerivedData(repositories, tracker, today, dayLogs);
+    return dayLogs;
+  });
+}
+
+export async function listChangedDayLogs(
+  { repositories }: AppDependencies,
+  user: UserRow,
+  sinceRevision: number,
+): Promise<DayLogsResponse> {
+  // The tracker is read first: a write between the two queries is then sent twice, never skipped.
+  const tracker = requireTracker(await repositories.tracker.findTracker(user.id));
+  const rows = await repositories.dayLog.listChangedDayLogs(user.id, sinceRevision, PAGE_SIZE + 1);
+  const firstRowOfNextPage = rows[PAGE_SIZE];
+  return {
+    dayLogs: rows.slice(0, PAGE_SIZE).map(({ dayLog }) => dayLog),
+    revision: firstRowOfNextPage ? firstRowOfNextPage.revision - 1 : tracker.revision,
+    hasMore: firstRowOfNextPage !== undefined,
+    recordsEpoch: tracker.recordsEpoch,
+    recordsDeletedAt: tracker.recordsDeletedAt?.toISOString() ?? null,
+  };
+}
+
+/** Cycle settings hold period dates and lengths, so they are reset too. Sharing settings stay. */
+export async function deleteRecords(
+  { runTransaction, clock }: AppDependencies,
+  user: UserRow,
+): Promise<RecordsEpochResponse> {
+  return runTransaction(async (repositories) => {
+    const tracker = requireTracker(await repositories.tracker.lockTracker(user.id));
+    const now = clock.getNow();
+    const { isFertileWindowHidden } = tracker.cycleSettings;
+    const changes = {
+      recordsEpoch: tracker.recordsEpoch + 1,
+      recordsDeletedAt: now,
+      cycleSettings: { ...DEFAULT_CYCLE_SETTINGS, isFertileWindowHidden },
+      cycleSettingsEditTimes: EMPTY_EDIT_TIMES,
+    };
+    await repositories.dayLog.deleteDayLogs(user.id);
+    await repositories.tracker.updateTracker(user.id, changes);
+    await rebuildDerivedData(
+      repositories,
+      { ...tracker, ...changes },
+      getDateInTimeZone(now, user.timeZone),
+    );
+    return { recordsEpoch: changes.recordsEpoch, recordsDeletedAt: now.toISOString() };
+  });
+}
