@@ -38,5 +38,7 @@ export const dayLogsResponseSchema = recordsEpochResponseSchema.extend({
   dayLogs: z.array(dayLogSchema),
   revision: counterSchema,
   hasMore: z.boolean(),
+  /** Lets a phone with a skewed clock compare its edits with `recordsDeletedAt`. */
+  serverTime: z.iso.datetime(),
 });
 export type DayLogsResponse = z.infer<typeof dayLogsResponseSchema>;

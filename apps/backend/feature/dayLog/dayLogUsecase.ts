@@ -78,7 +78,7 @@ export async function saveDayLogEdits(
 }
 
 export async function listChangedDayLogs(
-  { repositories }: AppDependencies,
+  { repositories, clock }: AppDependencies,
   user: UserRow,
   sinceRevision: number,
 ): Promise<DayLogsResponse> {
@@ -92,6 +92,7 @@ export async function listChangedDayLogs(
     hasMore: firstRowOfNextPage !== undefined,
     recordsEpoch: tracker.recordsEpoch,
     recordsDeletedAt: tracker.recordsDeletedAt?.toISOString() ?? null,
+    serverTime: clock.getNow().toISOString(),
   };
 }
 

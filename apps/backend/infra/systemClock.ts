@@ -1,0 +1,3 @@
+import type { Clock } from "@twotide/domain";
+
+export const systemClock: Clock = { getNow: () => new Date() };
