@@ -1,0 +1,52 @@
+import {
+  type EntryContent,
+  type EntryOrigin,
+  type ImportEntry,
+  listPeriodEntries,
+} from "../parse/importEntry";
+import { readBleeding, readNote, skipUnsupportedRecord } from "../parse/vocabulary";
+import { type CsvCell, type CsvFormat, type CsvRecord, describeCell } from "./csvFormat";
+import { identifyDayColumn, identifyPeriodColumn } from "./spreadsheetHeaders";
+
+function readContent({ header, column, text }: CsvCell): EntryContent {
+  switch (column) {
+    case "flow":
+      return readBleeding(text);
+    case "periodMark":
+      // Under "Period", 1 is a yes or a day number, and not a light flow.
+      return readBleeding(Number(text) > 0 ? "yes" : text);
+    case "notes":
+      return readNote(text);
+    default:
+      return skipUnsupportedRecord(header);
+  }
+}
+
+function readCells(origin: EntryOrigin, cells: CsvCell[]): ImportEntry[] {
+  return cells.map((cell) => ({ ...origin, value: describeCell(cell), ...readContent(cell) }));
+}
+
+/** The row's flow and notes go to the period's first day. */
+function readPeriodRecord({ origin, cells }: CsvRecord): ImportEntry[] {
+  const endCell = cells.find(({ column }) => column === "endDate");
+  const otherCells = cells.filter((cell) => cell !== endCell);
+  return [
+    ...listPeriodEntries(origin, endCell?.text.trim() ?? ""),
+    ...readCells(origin, otherCells),
+  ];
+}
+
+export const rowPerDayFormat: CsvFormat = {
+  source: "spreadsheet",
+  acceptsColumns: (columns) =>
+    columns.has("date") && (columns.has("flow") || columns.has("periodMark")),
+  identifyColumn: identifyDayColumn,
+  readRecord: ({ origin, cells }) => readCells(origin, cells),
+};
+
+export const rowPerPeriodFormat: CsvFormat = {
+  source: "spreadsheet",
+  acceptsColumns: (columns) => columns.has("date"),
+  identifyColumn: identifyPeriodColumn,
+  readRecord: readPeriodRecord,
+};

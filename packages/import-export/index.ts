@@ -1,0 +1,20 @@
+export { MAX_IMPORT_BYTES, parseImportFile } from "./parse/parseImportFile";
+export type {
+  DateOrder,
+  DateOrderQuestion,
+  ImportRefusal,
+  ImportSource,
+  ParsedFile,
+  ParseResult,
+  RefusalCause,
+} from "./parse/parseResult";
+export type { SkippedEntry, SkipReason } from "./parse/skippedEntry";
+export {
+  type ImportPlan,
+  type ImportPreview,
+  planImport,
+  type SkippedGroup,
+} from "./plan/planImport";
+export type { PeriodConflict } from "./plan/planPeriods";
+export { createCsvExport } from "./twotide/csvExport";
+export { createJsonExport, type TrackerRecords } from "./twotide/jsonExport";
