@@ -1,3 +1,4 @@
+import { systemClock } from "@twotide/backend/infra/systemClock";
 import type { Clock } from "@twotide/domain";
 
 export type AdjustableClock = Clock & {
@@ -6,10 +7,8 @@ export type AdjustableClock = Clock & {
   advanceTime: (durationMs: number) => void;
 };
 
-const SYSTEM_CLOCK: Clock = { getNow: () => new Date() };
-
 /** Keeps an offset from `baseClock`, so it runs or stands still as `baseClock` does. */
-export function createAdjustableClock(baseClock: Clock = SYSTEM_CLOCK): AdjustableClock {
+export function createAdjustableClock(baseClock: Clock = systemClock): AdjustableClock {
   let offsetMs = 0;
 
   return {
