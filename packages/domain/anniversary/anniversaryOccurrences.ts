@@ -1,4 +1,11 @@
-import { compareByDate, getEarlierDate, getLastDate, type LocalDate } from "../date";
+import {
+  compareByDate,
+  createLocalDate,
+  getEarlierDate,
+  getLastDate,
+  getMonth,
+  type LocalDate,
+} from "../date";
 import type { Anniversary } from "./anniversarySchema";
 
 export type AnniversaryOccurrence = { date: LocalDate; anniversary: Anniversary };
@@ -9,8 +16,8 @@ function getYear(date: LocalDate): number {
 
 /** February 29 falls on the 28th in a common year. */
 function getOccurrenceDate({ month, day }: Anniversary, year: number): LocalDate {
-  const localMonth = `${year}-${String(month).padStart(2, "0")}`;
-  return getEarlierDate(`${localMonth}-${String(day).padStart(2, "0")}`, getLastDate(localMonth));
+  const date = createLocalDate(year, month, day);
+  return getEarlierDate(date, getLastDate(getMonth(date)));
 }
 
 /** Both bounds are inclusive. Sorted by date. */

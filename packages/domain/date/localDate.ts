@@ -22,10 +22,20 @@ export const localDateSchema = z.iso
     `Expected a date from ${MIN_DATE} to ${MAX_DATE}`,
   );
 
+/** `month` is 1 for January. */
+export function createLocalDate(year: number, month: number, day: number): LocalDate {
+  return `${year}-${String(month).padStart(2, "0")}-${String(day).padStart(2, "0")}`;
+}
+
 // Cycle analysis calls addDays and countDaysBetween for every cycle, so they bypass dayjs.
 // Date.parse reads a date-only string as UTC midnight, where every day lasts DAY_MS.
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  const midnight = new Date(Date.parse(date) + dayCount * DAY_MS);
+  return createLocalDate(
+    midnight.getUTCFullYear(),
+    midnight.getUTCMonth() + 1,
+    midnight.getUTCDate(),
+  );
 }
 
 /** Returns a negative count when `endDate` precedes `startDate`. */

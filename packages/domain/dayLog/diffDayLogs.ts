@@ -1,3 +1,4 @@
+import { MIN_DATE } from "../date";
 import { type ChangedFields, changedFieldsSchema } from "./dayLogEditSchema";
 import { SYMPTOM_IDS } from "./dayLogOptions";
 import { createEmptyDayLog, type DayLog, gynSchema } from "./dayLogSchema";
@@ -6,6 +7,12 @@ const TOP_LEVEL_FIELDS = changedFieldsSchema
   .keyof()
   .exclude(["symptoms", "gyn", "dismissedNote"]).options;
 const GYN_FIELDS = gynSchema.keyof().options;
+const EMPTY_DAY_LOG = createEmptyDayLog(MIN_DATE);
+
+function isEqualValue(left: unknown, right: unknown): boolean {
+  if (!Array.isArray(left) || !Array.isArray(right)) return left === right;
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
 
 function diffFields<Fields, Key extends keyof Fields>(
   before: Fields,
@@ -14,9 +21,7 @@ function diffFields<Fields, Key extends keyof Fields>(
 ): { [Field in Key]?: Fields[Field] | null } {
   const difference: { [Field in Key]?: Fields[Field] | null } = {};
   for (const key of keys) {
-    const isEqual =
-      before[key] === after[key] || JSON.stringify(before[key]) === JSON.stringify(after[key]);
-    if (!isEqual) difference[key] = after[key] ?? null;
+    if (!isEqualValue(before[key], after[key])) difference[key] = after[key] ?? null;
   }
   return difference;
 }
@@ -32,6 +37,10 @@ export function diffDayLogs(before: DayLog, after: DayLog): ChangedFields {
 }
 
 export function isDayLogEmpty(dayLog: DayLog): boolean {
-  const loggedFields = diffDayLogs(createEmptyDayLog(dayLog.date), dayLog);
-  return Object.keys(loggedFields).length === 0 && dayLog.conflictingNotes.length === 0;
+  return (
+    TOP_LEVEL_FIELDS.every((field) => isEqualValue(dayLog[field], EMPTY_DAY_LOG[field])) &&
+    GYN_FIELDS.every((field) => dayLog.gyn[field] === EMPTY_DAY_LOG.gyn[field]) &&
+    Object.keys(dayLog.symptoms).length === 0 &&
+    dayLog.conflictingNotes.length === 0
+  );
 }

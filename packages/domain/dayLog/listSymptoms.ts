@@ -6,8 +6,10 @@ export type RatedSymptom = { symptomId: SymptomId; severity: Severity };
 /** Sorts by descending severity, then in `SYMPTOM_IDS` order. The first entry is the top symptom. */
 export function listSymptoms(symptoms: DayLog["symptoms"]): RatedSymptom[] {
   const ratedSymptoms: RatedSymptom[] = [];
+  // Reading an absent key is several times slower than scanning the few that are present.
+  const loggedIds = Object.keys(symptoms);
   for (const symptomId of SYMPTOM_IDS) {
-    const severity = symptoms[symptomId];
+    const severity = loggedIds.includes(symptomId) && symptoms[symptomId];
     if (severity) ratedSymptoms.push({ symptomId, severity });
   }
   return ratedSymptoms.sort(

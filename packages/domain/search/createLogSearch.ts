@@ -30,12 +30,16 @@ export type LogSearch = (request: SearchRequest) => { results: SearchResult[]; h
 
 type IndexedCategory = { category: SearchCategory; entries: SearchEntry[]; normalizedText: string };
 
-function indexDayLog(dayLog: DayLog, labels: SearchLabels): IndexedCategory[] {
+function indexDayLog(
+  dayLog: DayLog,
+  labels: SearchLabels,
+  normalizeEntry: (text: string) => string,
+): IndexedCategory[] {
   const indexedCategories: IndexedCategory[] = [];
   for (const category of SEARCH_CATEGORIES) {
     const entries = listSearchEntries(dayLog, category, labels);
     if (entries.length === 0) continue;
-    const normalizedText = normalizeText(entries.map(({ text }) => text).join("\n"));
+    const normalizedText = entries.map(({ text }) => normalizeEntry(text)).join("\n");
     indexedCategories.push({ category, entries, normalizedText });
   }
   return indexedCategories;
@@ -59,8 +63,9 @@ export function createLogSearch(labels: SearchLabels): LogSearch {
     getCravingLabel: memoizeByKey(labels.getCravingLabel),
     getExerciseLabel: memoizeByKey(labels.getExerciseLabel),
   };
+  const normalizeEntry = memoizeByKey(normalizeText);
   const getIndex = memoizeByKey(
-    (dayLog: DayLog) => indexDayLog(dayLog, cachedLabels),
+    (dayLog: DayLog) => indexDayLog(dayLog, cachedLabels, normalizeEntry),
     new WeakMap<DayLog, IndexedCategory[]>(),
   );
 

@@ -30,8 +30,8 @@ export type SearchLabels = {
 /** A label or typed text. Only a symptom has `severity`. */
 export type SearchEntry = { text: string; severity?: Severity };
 
-function createEntries(texts: (string | null)[]): SearchEntry[] {
-  return texts.flatMap((text) => (text ? { text } : []));
+function createEntries(texts: string[]): SearchEntry[] {
+  return texts.filter((text) => text !== "").map((text) => ({ text }));
 }
 
 export function listSearchEntries(
@@ -59,7 +59,9 @@ export function listSearchEntries(
       );
     case "exercise": {
       const isBuiltIn = exerciseType !== null && exerciseType !== "custom";
-      return createEntries([isBuiltIn ? labels.getExerciseLabel(exerciseType) : exerciseCustom]);
+      return createEntries([
+        isBuiltIn ? labels.getExerciseLabel(exerciseType) : (exerciseCustom ?? ""),
+      ]);
     }
   }
 }
