@@ -5,43 +5,50 @@ import { upsertDayLogs } from "../replica/dayLogsByMonth";
 import type { LocalData } from "../replica/localData";
 import type { SyncContext } from "./syncContext";
 
-/** A smaller change of the measured offset can be request latency, and is not worth a write. */
-const CLOCK_OFFSET_TOLERANCE_MS = 15_000;
-
 /** Drops what was recorded before the deletion that `page` reports. */
-function adoptEpoch(data: LocalData, page: DayLogsResponse, clockOffsetMs: number): LocalData {
+function adoptEpoch(data: LocalData, page: DayLogsResponse): LocalData {
   const deletedAtMs = page.recordsDeletedAt === null ? 0 : Date.parse(page.recordsDeletedAt);
   return clearRecords(
     data,
     page.recordsEpoch,
     ({ recordsEpoch, createdAtMs }) =>
-      recordsEpoch >= page.recordsEpoch || createdAtMs + clockOffsetMs > deletedAtMs,
+      recordsEpoch >= page.recordsEpoch || createdAtMs + data.cursor.clockOffsetMs > deletedAtMs,
   );
 }
 
-function applyPage(data: LocalData, page: DayLogsResponse, clockOffsetMs: number): LocalData {
-  const cursor = { ...data.cursor, revision: page.revision };
-  if (Math.abs(clockOffsetMs - cursor.clockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS) {
-    cursor.clockOffsetMs = clockOffsetMs;
-  }
-  return { ...data, cursor, dayLogsByMonth: upsertDayLogs(data.dayLogsByMonth, page.dayLogs) };
+function applyPage(data: LocalData, page: DayLogsResponse): LocalData {
+  return {
+    ...data,
+    cursor: { ...data.cursor, revision: page.revision },
+    dayLogsByMonth: upsertDayLogs(data.dayLogsByMonth, page.dayLogs),
+  };
+}
+
+/**
+ * The server read its clock between request and response, which bounds the clock offset. The
+ * previous offset stands while it is within those bounds, so latency alone never changes it.
+ */
+async function fetchPage({
+  api,
+  clock,
+  replica,
+}: SyncContext): Promise<{ page: DayLogsResponse; clockOffsetMs: number }> {
+  const { revision, clockOffsetMs } = replica.getData().cursor;
+  const requestedAtMs = clock.getNow().getTime();
+  const page = await api.getDayLogs(revision);
+  const serverTimeMs = Date.parse(page.serverTime);
+  const minOffsetMs = serverTimeMs - clock.getNow().getTime();
+  const maxOffsetMs = serverTimeMs - requestedAtMs;
+  return { page, clockOffsetMs: Math.min(Math.max(clockOffsetMs, minOffsetMs), maxOffsetMs) };
 }
 
 export async function pullDayLogPage(context: SyncContext): Promise<{ hasMore: boolean }> {
-  const { api, clock, replica } = context;
-  const requestedAtMs = clock.getNow().getTime();
-  const page: DayLogsResponse & { serverTime?: string } = await api.getDayLogs(
-    replica.getData().cursor.revision,
-  );
-  const clockOffsetMs = page.serverTime ? Date.parse(page.serverTime) - requestedAtMs : 0;
-
-  const data = replica.getData();
-  if (page.recordsEpoch !== data.cursor.recordsEpoch) {
-    await replica.updateData(adoptEpoch(data, page, clockOffsetMs));
-    return { hasMore: true };
-  }
-  await replica.updateData(applyPage(data, page, clockOffsetMs));
-  return { hasMore: page.hasMore };
+  const { replica } = context;
+  const { page, clockOffsetMs } = await fetchPage(context);
+  const data = { ...replica.getData(), cursor: { ...replica.getData().cursor, clockOffsetMs } };
+  const isNewEpoch = page.recordsEpoch !== data.cursor.recordsEpoch;
+  await replica.updateData(isNewEpoch ? adoptEpoch(data, page) : applyPage(data, page));
+  return { hasMore: isNewEpoch || page.hasMore };
 }
 
 async function fetchTrackerSettings({ api }: SyncContext): Promise<Partial<LocalData>> {

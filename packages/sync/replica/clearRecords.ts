@@ -1,10 +1,12 @@
 import { DEFAULT_CYCLE_SETTINGS } from "@twotide/domain";
 
-import type { Origin, QueuedEdit } from "../queue/queuedEdit";
+import { isLogEdit, type Origin, type QueuedEdit } from "../queue/queuedEdit";
 import type { LocalData } from "./localData";
 
-function isRecordEdit({ type }: QueuedEdit): boolean {
-  return type === "editDayLog" || type === "updateCycleSettings";
+/** Logs and cycle settings are records, except the preference `isFertileWindowHidden`. */
+function isRecordEdit(edit: QueuedEdit): boolean {
+  if (edit.type !== "updateCycleSettings") return isLogEdit(edit);
+  return Object.keys(edit.changes).some((key) => key !== "isFertileWindowHidden");
 }
 
 /** Moves `data` to `recordsEpoch`, keeping only the local records that pass `isAfterDeletion`. */
@@ -13,11 +15,12 @@ export function clearRecords(
   recordsEpoch: number,
   isAfterDeletion: (record: Origin) => boolean,
 ): LocalData {
+  const { isFertileWindowHidden } = data.cycleSettings;
   return {
     ...data,
     cursor: { ...data.cursor, recordsEpoch, revision: 0 },
     dayLogsByMonth: new Map(),
-    cycleSettings: DEFAULT_CYCLE_SETTINGS,
+    cycleSettings: { ...DEFAULT_CYCLE_SETTINGS, isFertileWindowHidden },
     queuedEdits: data.queuedEdits.filter((edit) => !isRecordEdit(edit) || isAfterDeletion(edit)),
     rejectedEdits: data.rejectedEdits.filter(isAfterDeletion),
     intimateDays: data.intimateDays.filter(isAfterDeletion),

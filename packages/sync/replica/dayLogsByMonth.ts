@@ -41,7 +41,8 @@ export function upsertDayLogs(current: DayLogsByMonth, dayLogs: DayLog[]): DayLo
 /** Mutates `dayLogsByMonth`, so that a long queue needs only one copy of the map. */
 export function applyLogEdit(dayLogsByMonth: MutableDayLogsByMonth, edit: DayLogEdit): void {
   const dayLog = applyChangedFields(getDayLog(dayLogsByMonth, edit.date), edit.changedFields);
-  setDayLog(dayLogsByMonth, { ...dayLog, updatedAt: edit.editedAt });
+  const updatedAt = edit.editedAt > (dayLog.updatedAt ?? "") ? edit.editedAt : dayLog.updatedAt;
+  setDayLog(dayLogsByMonth, { ...dayLog, updatedAt });
 }
 
 // Limits the work of an edit to its own month.
