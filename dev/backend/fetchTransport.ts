@@ -9,7 +9,12 @@ export function createFetchTransport(fetchPath: FetchPath, token?: string): Tran
     if (token) headers.set("Authorization", `Bearer ${token}`);
     if (body !== undefined) headers.set("Content-Type", "application/json");
 
-    const response = await fetchPath(path, { method, headers, body: JSON.stringify(body) });
+    const response = await fetchPath(path, {
+      method,
+      headers,
+      body: JSON.stringify(body),
+      redirect: "manual",
+    });
     const isJson = response.headers.get("Content-Type")?.startsWith("application/json");
     return { status: response.status, body: await (isJson ? response.json() : response.text()) };
   };
