@@ -15,6 +15,6 @@ export {
   planImport,
   type SkippedGroup,
 } from "./plan/planImport";
-export type { PeriodConflict } from "./plan/planPeriods";
+export type { PeriodConflict } from "./plan/reconcilePeriods";
 export { createCsvExport } from "./twotide/csvExport";
 export { createJsonExport, type TrackerRecords } from "./twotide/jsonExport";

@@ -25,6 +25,7 @@ const CJK_WEEKDAY =
   /\(.*\)|[월화수목금토일]요일|[月火水木金土日]曜日?|(星期|周)[一二三四五六日天]/g;
 const FILLER_WORD =
   /^(st|nd|rd|th|of|at|t|de|del|o|a|las?|[년월일年月日号]?(오[전후]|午[前後]|[上下]午)?)$/;
+const MAX_DATE_LENGTH = 100;
 const MIN_ABBREVIATION_LENGTH = 3;
 
 const LOCALES = [english, spanish];
@@ -51,7 +52,7 @@ function createCertainReadings(date: LocalDate | undefined): DateReadings {
 }
 
 function readNumericDate([first = "", second = "", third = ""]: string[]): DateReadings {
-  const yearFirst = buildDate(first, second, third);
+  const yearFirst = third.length <= 2 ? buildDate(first, second, third) : undefined;
   if (first.length === 4) return createCertainReadings(yearFirst);
   return {
     dayFirst: buildDate(third, second, first),
@@ -67,6 +68,7 @@ function readNamedMonthDate(month: number, [first = "", second = ""]: string[]):
 
 /** Ignores a weekday and a time of day. Returns no readings when `text` is not one whole date. */
 export function readDateCell(text: string): DateReadings {
+  if (text.length > MAX_DATE_LENGTH) return {};
   if (isLocalDate(text)) return createCertainReadings(text);
   if (SERIAL_NUMBER.test(text)) {
     return createCertainReadings(addDays(SERIAL_NUMBER_EPOCH, Number.parseInt(text, 10)));

@@ -1,3 +1,4 @@
+import { MAX_NOTES_LENGTH } from "@twotide/domain";
 import Papa from "papaparse";
 
 import { type ImportRefusal, refuseFile } from "../parse/parseResult";
@@ -5,7 +6,10 @@ import type { CsvCell, CsvFormat } from "./csvFormat";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_LINE_COUNT = 30;
-const MAX_HEADER_LENGTH = 10_000;
+const MAX_HEADER_LENGTH = 5000;
+const LINE_BREAK = /\r\n|\r|\n/;
+/** The repetition is bounded, because an unbounded one can overflow the regex engine's stack. */
+const QUOTED_FIELD = `"[^"]*(?:""[^"]*){0,${MAX_NOTES_LENGTH}}"`;
 
 type Header = {
   format: CsvFormat;
@@ -20,7 +24,7 @@ export type TableRow = { line: number; cells: CsvCell[] };
 
 function parseRows(text: string, delimiter: string): Papa.ParseResult<string[]> {
   // Papa Parse takes a quote after a padding space as literal text.
-  const paddedQuotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm");
+  const paddedQuotedField = new RegExp(`(^|[${delimiter}]) *(${QUOTED_FIELD})`, "gm");
   const unpaddedText = text.replace(paddedQuotedField, "$1$2");
   return Papa.parse<string[]>(`${unpaddedText}\n`, { delimiter, newline: "\n" });
 }
@@ -39,9 +43,9 @@ function listHeaderCandidates(line: string, lineIndex: number, formats: CsvForma
 }
 
 /** A title such as "Period start" also reads as a header, so the best candidate wins. */
-function findHeader(lines: string[], formats: CsvFormat[]): Header | undefined {
-  return lines
-    .slice(0, HEADER_SEARCH_LINE_COUNT)
+function findHeader(text: string, formats: CsvFormat[]): Header | undefined {
+  return text
+    .split(LINE_BREAK, HEADER_SEARCH_LINE_COUNT)
     .flatMap((line, lineIndex) => listHeaderCandidates(line, lineIndex, formats))
     .sort(
       (left, right) =>
@@ -57,11 +61,13 @@ export function readTable(
   text: string,
   formats: CsvFormat[],
 ): { format: CsvFormat; rows: TableRow[] } | ImportRefusal {
-  const lines = text.split(/\r\n|\r|\n/);
-  const header = findHeader(lines, formats);
+  const header = findHeader(text, formats);
   if (!header) return refuseFile("unknownFormat");
 
-  const body = lines.slice(header.lineIndex + 1).join("\n");
+  const body = text
+    .split(LINE_BREAK)
+    .slice(header.lineIndex + 1)
+    .join("\n");
   const { data, errors } = parseRows(body, header.delimiter);
   const rows: TableRow[] = [];
   let line = header.lineIndex + 2;

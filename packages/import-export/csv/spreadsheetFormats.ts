@@ -1,12 +1,18 @@
+import { addDays, type LocalDate } from "@twotide/domain";
+
 import {
   type EntryContent,
   type EntryOrigin,
   type ImportEntry,
   listPeriodEntries,
 } from "../parse/importEntry";
-import { readBleeding, readNote, skipUnsupportedRecord } from "../parse/vocabulary";
+import { readBleeding } from "../parse/readBleeding";
+import { parseNumber, readNote, skipUnsupportedRecord } from "../parse/vocabulary";
 import { type CsvCell, type CsvFormat, type CsvRecord, describeCell } from "./csvFormat";
 import { identifyDayColumn, identifyPeriodColumn } from "./spreadsheetHeaders";
+
+/** A day count with an optional unit, such as "5 days". */
+const PERIOD_LENGTH = /^([1-9]\d?)\D*$/;
 
 function readContent({ header, column, text }: CsvCell): EntryContent {
   switch (column) {
@@ -14,7 +20,7 @@ function readContent({ header, column, text }: CsvCell): EntryContent {
       return readBleeding(text);
     case "periodMark":
       // Under "Period", 1 is a yes or a day number, and not a light flow.
-      return readBleeding(Number(text) > 0 ? "yes" : text);
+      return readBleeding(parseNumber(text) > 0 ? "yes" : text);
     case "notes":
       return readNote(text);
     default:
@@ -26,12 +32,21 @@ function readCells(origin: EntryOrigin, cells: CsvCell[]): ImportEntry[] {
   return cells.map((cell) => ({ ...origin, value: describeCell(cell), ...readContent(cell) }));
 }
 
+/** Returns the text of `endCell` unchanged when it gives no date. */
+function getEndDate(startDate: LocalDate, endCell: CsvCell | undefined): string {
+  const text = endCell?.text.trim() ?? "";
+  const dayCount = endCell?.column === "periodLength" ? PERIOD_LENGTH.exec(text)?.[1] : undefined;
+  return dayCount ? addDays(startDate, Number(dayCount) - 1) : text;
+}
+
 /** The row's flow and notes go to the period's first day. */
 function readPeriodRecord({ origin, cells }: CsvRecord): ImportEntry[] {
-  const endCell = cells.find(({ column }) => column === "endDate");
+  const endCell =
+    cells.find(({ column }) => column === "endDate") ??
+    cells.find(({ column }) => column === "periodLength");
   const otherCells = cells.filter((cell) => cell !== endCell);
   return [
-    ...listPeriodEntries(origin, endCell?.text.trim() ?? ""),
+    ...listPeriodEntries(origin, getEndDate(origin.date, endCell)),
     ...readCells(origin, otherCells),
   ];
 }

@@ -23,6 +23,8 @@ const findColumn = createTermLookup([
   ["flow", "量 経血量 経血 出血 出血量 生理の量 月経量 流量 经量 经血量 月经量"],
   ["periodMark", "period onPeriod periodDay menstruation regla periodo menstruación"],
   ["periodMark", "생리 생리여부 월경 生理 月経 月经 经期 生理期 例假"],
+  ["periodLength", "periodLength periodDuration duraciónDelPeriodo duraciónDeLaRegla"],
+  ["periodLength", "생리기간 생리일수 生理日数 生理期間 经期天数 经期长度"],
   ["notes", "notes note comments comment memo remarks notas nota comentarios observaciones"],
   ["notes", "메모 노트 비고 メモ ノート 備考 コメント 备注 笔记"],
 ]);
@@ -40,5 +42,5 @@ export function identifyPeriodColumn(header: string): string | undefined {
   if (bound) return bound === "start" ? "date" : "endDate";
   // In this layout "Period" is a row number, and a bare "Date" is not the start.
   const column = identifyDayColumn(header);
-  return column === "flow" || column === "notes" ? column : undefined;
+  return column === "periodMark" || column === "date" ? undefined : column;
 }

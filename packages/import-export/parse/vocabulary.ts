@@ -11,7 +11,7 @@ export function foldText(text: string): string {
 }
 
 /** Makes "Very heavy", "very_heavy" and "VeryHeavy" equal. */
-export function normalizeTerm(text: string): string {
+function normalizeTerm(text: string): string {
   return foldText(text).replace(/[\s\p{P}]/gu, "");
 }
 
@@ -26,42 +26,9 @@ export function createTermLookup<Key extends string>(
   return (text) => keyByTerm.get(normalizeTerm(text));
 }
 
-const findBleedingLevel = createTermLookup([
-  [
-    "none",
-    "0 no n none false na falso ninguno nada 없음 아니요 아니오 なし 無し 無 いいえ 无 否 没有",
-  ],
-  ["unrated", "yes y true x o period ongoing ✓ ✔ ✔️ ✅ √ ○ 〇 ◯ ● sí verdadero regla"],
-  ["unrated", "예 네 있음 생리 あり 有り はい 生理 有 是 月经"],
-  ["start", "start started inicio 시작 開始 开始"],
-  ["end", "end ended fin 종료 끝 終了 结束"],
-  ["spotting", "spotting spot manchado goteo 부정출혈 점상출혈 不正出血 点状出血 点滴 点滴出血"],
-  ["light", "1 light verylight low ligero ligera leve poco escaso bajo"],
-  ["light", "적음 적다 소량 조금 少ない 少なめ 軽い 少量 少 较少 偏少 量少 轻"],
-  ["medium", "2 medium med moderate normal medio media moderado moderada"],
-  ["medium", "보통 중간 普通 ふつう 中 中等 中量 适中 正常 一般"],
-  ["heavy", "3 heavy veryheavy high abundante muyabundante fuerte intenso mucho alto"],
-  ["heavy", "많음 많다 매우많음 多い 多め とても多い 重い 多 大量 较多 偏多 量多 很多"],
-]);
-
-/** Reads a flow word in any supported language. A word for "no bleeding" gives no fields. */
-export function readBleeding(text: string): EntryContent {
-  const level = normalizeTerm(text) === "" ? "none" : findBleedingLevel(text);
-  switch (level) {
-    case undefined:
-      return { skipReason: "invalidValue" };
-    case "none":
-      return { fields: {} };
-    case "unrated":
-      return { fields: { periodFlag: "ongoing" } };
-    case "start":
-    case "end":
-      return { fields: { periodFlag: level } };
-    case "spotting":
-      return { fields: { gyn: { unexpectedBleeding: true } } };
-    default:
-      return { fields: { flow: level } };
-  }
+/** Accepts a decimal comma and full-width digits. Returns NaN for other non-blank text. */
+export function parseNumber(text: string): number {
+  return Number(foldText(text).replace(",", "."));
 }
 
 export function readNote(text: string): EntryContent {

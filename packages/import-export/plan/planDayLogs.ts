@@ -11,7 +11,7 @@ import {
 
 import { fillEmptyFields, getLoggedFields } from "../parse/fillEmptyFields";
 import type { SkippedEntry } from "../parse/skippedEntry";
-import type { PeriodPlan } from "./planPeriods";
+import type { PeriodReconciliation } from "./reconcilePeriods";
 
 type PeriodMark = Pick<DayLog, "periodFlag" | "isOneDayPeriod">;
 
@@ -39,21 +39,16 @@ export function planDayLogs({
   importedLogs,
   storedLogs,
   storedPeriods,
-  periodPlan,
+  reconciliation,
 }: {
   importedLogs: DayLog[];
   storedLogs: DayLog[];
   storedPeriods: Period[];
-  periodPlan: PeriodPlan;
+  reconciliation: PeriodReconciliation;
 }): { changes: DayLogChange[]; skippedEntries: SkippedEntry[] } {
-  const writtenDates = collectPeriodDates(periodPlan.writtenPeriods);
-  const replacedDates = collectPeriodDates(periodPlan.replacedPeriods);
+  const writtenDates = collectPeriodDates(reconciliation.writtenPeriods);
+  const replacedDates = collectPeriodDates(reconciliation.replacedPeriods);
   const storedDates = collectPeriodDates(storedPeriods);
-  const declinedDates = collectPeriodDates(
-    periodPlan.conflicts
-      .filter(({ keptDates }) => keptDates === "stored")
-      .map(({ importedPeriod }) => importedPeriod),
-  );
 
   function selectPeriodMark(storedLog: DayLog, importedLog: DayLog): PeriodMark {
     const { date, periodFlag } = storedLog;
@@ -75,11 +70,9 @@ export function planDayLogs({
   for (const date of [...dates].sort()) {
     const storedLog = findDayLog(storedLogs, date) ?? createEmptyDayLog(date);
     const importedLog = findDayLog(importedLogs, date) ?? createEmptyDayLog(date);
-    const flow = declinedDates.has(date) && !storedDates.has(date) ? null : importedLog.flow;
     const { filledLog, hasConflict } = fillStoredLog(storedLog, {
       ...importedLog,
       ...NO_PERIOD_MARK,
-      flow,
     });
     const { periodFlag, isOneDayPeriod } = selectPeriodMark(storedLog, importedLog);
 

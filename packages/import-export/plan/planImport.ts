@@ -13,7 +13,7 @@ import type { TrackerRecords } from "../twotide/jsonExport";
 import { planAnniversaries } from "./planAnniversaries";
 import { planCycleSettings } from "./planCycleSettings";
 import { planDayLogs } from "./planDayLogs";
-import { type PeriodConflict, planPeriods } from "./planPeriods";
+import { type PeriodConflict, reconcilePeriods } from "./reconcilePeriods";
 
 export type SkippedGroup = { reason: SkipReason; entries: SkippedEntry[] };
 
@@ -83,8 +83,12 @@ export function planImport({
   const { dayLogs: importedLogs, cycleSettings: importedSettings } = parsedFile;
   const storedLogs = storedRecords.dayLogs;
   const storedPeriods = listPeriods(storedLogs);
-  const periodPlan = planPeriods(listPeriods(importedLogs), storedPeriods, preferredImportedStarts);
-  const dayLogPlan = planDayLogs({ importedLogs, storedLogs, storedPeriods, periodPlan });
+  const reconciliation = reconcilePeriods(
+    listPeriods(importedLogs),
+    storedPeriods,
+    preferredImportedStarts,
+  );
+  const dayLogPlan = planDayLogs({ importedLogs, storedLogs, storedPeriods, reconciliation });
   const anniversaryPlan = planAnniversaries(
     parsedFile.anniversaries ?? [],
     storedRecords.anniversaries,
@@ -101,7 +105,7 @@ export function planImport({
   return {
     preview: {
       source: parsedFile.source,
-      periodCount: periodPlan.writtenPeriods.length,
+      periodCount: reconciliation.writtenPeriods.length,
       dayCount: changes.length,
       symptomOrMoodDayCount: countChanges(changes, (fields) => fields.symptoms ?? fields.mood),
       noteCount: countChanges(changes, (fields) => fields.notes ?? fields.gyn?.notes),
@@ -109,7 +113,7 @@ export function planImport({
       dateRange: getDateRange(changes),
       skippedCount: skippedEntries.length,
       skippedGroups: groupByReason(skippedEntries),
-      periodConflicts: periodPlan.conflicts,
+      periodConflicts: reconciliation.conflicts,
     },
     hasChanges: changes.length > 0 || newAnniversaries.length > 0 || cycleSettingsChanges !== null,
     dayLogChanges: changes,

@@ -21,7 +21,7 @@ export const PROPERTY_OPTIONS = { seed: 20261015, numRuns: 200 };
 
 const dateArbitrary = fc.integer({ min: -45, max: 0 }).map((offset) => addDays(TODAY, offset));
 
-export const unicodeTextArbitrary = fc
+const unicodeTextArbitrary = fc
   .string({ unit: "binary", maxLength: 15 })
   .map(removeUnstorableCharacters)
   .filter((text) => text !== "");

@@ -77,6 +77,14 @@ describe("CSV", () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
+  it("reads an option that was retyped in another letter case", () => {
+    const records = importText("date,periodFlag,mood\n2026-03-01,Start,On edge");
+
+    expect(getFieldsByDate(records)).toEqual({
+      "2026-03-01": { periodFlag: "start", mood: "onEdge" },
+    });
+  });
+
   it("escapes a formula on every line of a note", () => {
     const text = createCsvExport(createRecords({ "2026-03-01": { notes: "=1+1\n@SUM(A1)" } }));
 

@@ -25,7 +25,7 @@ describe("a row per day", () => {
     ],
     [
       "numeric flows",
-      'Date,Flow (0-3),Notes\n2026-03-01,3,"Sore, tired"\n2026-03-02,1\n2026-03-03,0',
+      'Date,Flow (0-3),Notes\n2026-03-01,3,"Sore, tired"\n2026-03-02,1.0\n2026-03-03,0\n2026-03-04,-',
     ],
     ["Korean words", '날짜,생리량,메모\n2026-03-01,많음,"Sore, tired"\n2026-03-02,적음'],
     ["Japanese words", '日付,経血量,メモ\n2026-03-01,多い,"Sore, tired"\n2026-03-02,少ない'],
@@ -44,6 +44,12 @@ describe("a row per day", () => {
   it("reads 1 under Period as a period day without a flow", () => {
     expect(parseText("Date,Period\n2026-03-01,1").dayLogs).toMatchObject([
       { periodFlag: "start", flow: null },
+    ]);
+  });
+
+  it.each(["?", "-1", "1.5", "4"])("reports the flow %s", (flow) => {
+    expect(parseText(`Date,Flow\n2026-03-01,${flow}`).skippedEntries).toMatchObject([
+      { reason: "invalidValue" },
     ]);
   });
 
@@ -105,6 +111,12 @@ describe("a row per period", () => {
     expect(listPeriodBounds(parseText("Start,End\n2026-03-01,2026-03-01"))).toEqual([
       ["2026-03-01", "2026-03-01"],
     ]);
+  });
+
+  it("derives the end from a period length", () => {
+    const result = parseText("Start,Period length\n2026-03-01,5 days");
+
+    expect(listPeriodBounds(result)).toEqual([["2026-03-01", "2026-03-05"]]);
   });
 
   it("merges overlapping ranges", () => {

@@ -6,7 +6,11 @@ import { readNote } from "../parse/vocabulary";
 import { readJsonList, trackerDateSchema } from "./readJsonList";
 import { readTrackerOption } from "./readTrackerOption";
 
-const measurementSchema = z.object({ type: z.string(), date: trackerDateSchema, value: z.json() });
+const measurementSchema = z.object({
+  type: z.string(),
+  date: trackerDateSchema,
+  value: z.unknown(),
+});
 const backupSchema = z.object({ data: z.array(z.unknown()) });
 const backupDaySchema = z.looseObject({ day: trackerDateSchema });
 

@@ -1,17 +1,22 @@
 import type { CsvFormat, CsvRecord } from "../csv/csvFormat";
 import type { EntryOrigin, ImportEntry } from "../parse/importEntry";
-import { readBleeding, readNote } from "../parse/vocabulary";
+import { readBleeding } from "../parse/readBleeding";
+import { parseNumber, readNote } from "../parse/vocabulary";
 import { readTrackerOption } from "./readTrackerOption";
 
 const COLUMN_NAME = /^(date|[a-z]+\.[a-z]+)$/;
 const NOTE_COLUMNS = ["note.value", "pain.note", "mood.note"];
 const OPTION_GROUPS = ["pain", "mood"];
-const SPOTTING_LEVEL = "0";
+const SPOTTING_LEVEL = 0;
 
 function readBleedingLevel(origin: EntryOrigin, level: string, isExcluded: boolean): ImportEntry {
   const value = `bleeding: ${level}`;
   if (isExcluded) return { ...origin, value, skipReason: "excludedBleeding" };
-  return { ...origin, value, ...readBleeding(level === SPOTTING_LEVEL ? "spotting" : level) };
+  return {
+    ...origin,
+    value,
+    ...readBleeding(parseNumber(level) === SPOTTING_LEVEL ? "spotting" : level),
+  };
 }
 
 function readRecord({ origin, cells }: CsvRecord): ImportEntry[] {

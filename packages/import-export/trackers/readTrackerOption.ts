@@ -1,7 +1,8 @@
 import type { Mood, OvulationTestResult, SymptomId } from "@twotide/domain";
 
 import type { EntryContent, EntryOrigin, ImportEntry } from "../parse/importEntry";
-import { createTermLookup, readBleeding, skipUnsupportedRecord } from "../parse/vocabulary";
+import { readBleeding } from "../parse/readBleeding";
+import { createTermLookup, skipUnsupportedRecord } from "../parse/vocabulary";
 
 const findCategoryKind = createTermLookup([
   ["bleeding", "period"],

@@ -1,4 +1,15 @@
-import { type DayLog, GYN_FLAGS, listSymptoms } from "@twotide/domain";
+import {
+  type DayLog,
+  EXERCISE_TYPES,
+  FLOWS,
+  GYN_FLAGS,
+  listSymptoms,
+  MOODS,
+  OVULATION_TEST_RESULTS,
+  PERIOD_FLAGS,
+} from "@twotide/domain";
+
+import { createTermLookup, parseNumber } from "../parse/vocabulary";
 
 type CsvColumn = {
   header: string;
@@ -20,11 +31,13 @@ function parseBoolean(text: string): boolean | string {
 
 function createOptionColumn(
   field: "periodFlag" | "flow" | "mood" | "exerciseType" | "ovulationTest",
+  options: readonly string[],
 ): CsvColumn {
+  const findOption = createTermLookup(options.map((option) => [option, option]));
   return {
     header: field,
     formatCell: (dayLog) => (dayLog[field] === "none" ? null : dayLog[field]),
-    parseCell: (text) => ({ [field]: text.trim() }),
+    parseCell: (text) => ({ [field]: findOption(text) ?? text }),
   };
 }
 
@@ -32,7 +45,7 @@ function createNumberColumn(field: "sleepHours" | "sleepQuality"): CsvColumn {
   return {
     header: field,
     formatCell: (dayLog) => dayLog[field],
-    parseCell: (text) => ({ [field]: Number(text.replace(",", ".")) }),
+    parseCell: (text) => ({ [field]: parseNumber(text) }),
   };
 }
 
@@ -51,14 +64,14 @@ function parseSymptoms(text: string): unknown {
 
 /** The columns of Twotide's CSV that an import writes back. Their headers are part of the format. */
 export const CSV_COLUMNS: CsvColumn[] = [
-  createOptionColumn("periodFlag"),
+  createOptionColumn("periodFlag", PERIOD_FLAGS),
   {
     header: "isOneDayPeriod",
     formatCell: ({ isOneDayPeriod }) => formatBoolean(isOneDayPeriod || null),
     parseCell: (text) => ({ isOneDayPeriod: parseBoolean(text) }),
   },
-  createOptionColumn("flow"),
-  createOptionColumn("mood"),
+  createOptionColumn("flow", FLOWS),
+  createOptionColumn("mood", MOODS),
   {
     header: "symptoms",
     formatCell: ({ symptoms }) =>
@@ -91,8 +104,8 @@ export const CSV_COLUMNS: CsvColumn[] = [
     formatCell: ({ exercised }) => formatBoolean(exercised),
     parseCell: (text) => ({ exercised: parseBoolean(text) }),
   },
-  createOptionColumn("exerciseType"),
+  createOptionColumn("exerciseType", EXERCISE_TYPES),
   createTextColumn("exerciseCustom"),
-  createOptionColumn("ovulationTest"),
+  createOptionColumn("ovulationTest", OVULATION_TEST_RESULTS),
   createTextColumn("notes"),
 ];

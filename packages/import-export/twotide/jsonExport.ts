@@ -32,6 +32,11 @@ const contentSchema = z.object({
   dayLogs: z.array(z.unknown()),
 });
 
+// An import is a new edit, so an unreadable `updatedAt` is no reason to skip the day.
+const exportedLogSchema = dayLogSchema.extend({
+  updatedAt: dayLogSchema.shape.updatedAt.catch(null),
+});
+
 /** Copies the three named parts only, so passing the whole sync state exports no intimate days. */
 export function createJsonExport({
   dayLogs,
@@ -61,7 +66,7 @@ export function parseJsonExport(json: unknown, today: LocalDate): ParseResult | 
   const skippedEntries: SkippedEntry[] = [];
   for (const [index, item] of content.dayLogs.entries()) {
     const entryNumber = index + 1;
-    const dayLog = dayLogSchema.safeParse(item).data;
+    const dayLog = exportedLogSchema.safeParse(item).data;
     if (!dayLog || dayLogByDate.has(dayLog.date)) {
       skippedEntries.push({ entryNumber, reason: "invalidValue", value: JSON.stringify(item) });
     } else if (dayLog.date > today) {

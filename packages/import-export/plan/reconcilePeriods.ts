@@ -7,7 +7,7 @@ type PeriodMatch = { importedPeriod: Period; storedPeriods: Period[] };
 /** One period with different dates in the file and in the stored logs. */
 export type PeriodConflict = PeriodMatch & { keptDates: "stored" | "imported" };
 
-export type PeriodPlan = {
+export type PeriodReconciliation = {
   /** Imported periods whose marks are written, including those that extend a stored start. */
   writtenPeriods: Period[];
   /** Stored periods whose marks are cleared, because the user chose the file's dates. */
@@ -56,11 +56,11 @@ function hasDifferentDates({ importedPeriod, storedPeriods }: PeriodMatch): bool
   return storedPeriods.some((stored) => !isCompatible(importedPeriod, stored));
 }
 
-export function planPeriods(
+export function reconcilePeriods(
   importedPeriods: Period[],
   storedPeriods: Period[],
   preferredImportedStarts: readonly LocalDate[],
-): PeriodPlan {
+): PeriodReconciliation {
   const matches = matchPeriods(importedPeriods, storedPeriods);
   const conflictingMatches = matches.filter(hasDifferentDates);
   const replacedPeriods = conflictingMatches
