@@ -1,6 +1,4 @@
-import { MAX_REQUEST_BYTES } from "@twotide/contracts";
 import { Hono } from "hono";
-import { bodyLimit } from "hono/body-limit";
 
 import { AppError } from "./appError";
 import type { AppDependencies } from "./dependencies";
@@ -18,6 +16,7 @@ import { createPartnerNoteRoute } from "./feature/partnerNote/partnerNoteRoute";
 import { createSessionRoute } from "./feature/session/sessionRoute";
 import { createSharingRoute } from "./feature/sharing/sharingRoute";
 import { createSubscriptionRoute } from "./feature/subscription/subscriptionRoute";
+import { limitBodySize } from "./middleware/bodySizeLimit";
 import { handleError } from "./middleware/errorHandler";
 import { logRequests } from "./middleware/requestLogger";
 
@@ -38,10 +37,6 @@ const ROUTE_FACTORIES = [
   createPartnerNoteRoute,
 ];
 
-function refuseLargeBody(): never {
-  throw new AppError("payload_too_large", `body: expected at most ${MAX_REQUEST_BYTES} bytes`);
-}
-
 export function createApp(dependencies: AppDependencies): Hono {
   const app = new Hono();
 
@@ -51,11 +46,7 @@ export function createApp(dependencies: AppDependencies): Hono {
     context.header("Cache-Control", "no-store");
     return next();
   });
-  app.on(
-    ["POST", "PUT", "PATCH"],
-    "*",
-    bodyLimit({ maxSize: MAX_REQUEST_BYTES, onError: refuseLargeBody }),
-  );
+  app.on(["POST", "PUT", "PATCH"], "*", limitBodySize());
 
   for (const createRoute of ROUTE_FACTORIES) app.route("/", createRoute(dependencies));
 

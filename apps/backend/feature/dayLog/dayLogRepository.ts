@@ -5,7 +5,10 @@ import { and, eq, gt, gte, sql } from "drizzle-orm";
 import { getFirstRow, type QueryExecutor } from "../../infra/database/queryExecutor";
 
 export type StoredDayLog = { dayLog: DayLog; editTimes: EditTimes; revision: number };
-export type HistoryEntry = Pick<DayLog, "date" | "periodFlag" | "isOneDayPeriod" | "symptoms">;
+
+/** The fields that pattern alerts and the shared cycle fields are derived from. */
+export const HISTORY_FIELDS = ["date", "periodFlag", "isOneDayPeriod", "symptoms"] as const;
+export type HistoryEntry = Pick<DayLog, (typeof HISTORY_FIELDS)[number]>;
 
 export type DayLogRepository = {
   findDayLog: (trackerId: string, date: LocalDate) => Promise<StoredDayLog | undefined>;

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import type { DayLogBatchRequest, DayLogsResponse, RecordsEpochResponse } from "@twotide/contracts";
 import {
   addDays,
@@ -16,7 +18,8 @@ import type { UserRow } from "../account/accountRepository";
 import { EMPTY_EDIT_TIMES, resolveEditTime } from "../tracker/editTimes";
 import { rebuildDerivedData } from "../tracker/rebuildDerivedData";
 import { assertCurrentEpoch, requireTracker } from "../tracker/trackerRow";
-import type { StoredDayLog } from "./dayLogRepository";
+import { updateLoggedFields } from "../tracker/updateLoggedFields";
+import { HISTORY_FIELDS, type StoredDayLog } from "./dayLogRepository";
 
 const PAGE_SIZE = 500;
 const ALLOWED_SKEW_DAY_COUNT = 1;
@@ -31,19 +34,26 @@ function assertNoFutureDate(edits: DayLogEdit[], today: LocalDate): void {
   );
 }
 
+function createEmptyStoredLog(date: LocalDate): StoredDayLog {
+  return { dayLog: createEmptyDayLog(date), editTimes: EMPTY_EDIT_TIMES, revision: 0 };
+}
+
 function applyEdit(
-  stored: StoredDayLog | undefined,
+  stored: StoredDayLog,
   edit: DayLogEdit,
   revision: number,
   now: Date,
 ): StoredDayLog {
-  const editTimes = stored?.editTimes ?? EMPTY_EDIT_TIMES;
-  const { editedAt, adjustments } = resolveEditTime(editTimes, edit.editedAt, now);
+  const { editedAt, adjustments } = resolveEditTime(stored.editTimes, edit.editedAt, now);
   const { dayLog, fieldEditedAt } = mergeDayLogEdit(
-    { dayLog: stored?.dayLog ?? createEmptyDayLog(edit.date), fieldEditedAt: editTimes.fields },
+    { dayLog: stored.dayLog, fieldEditedAt: stored.editTimes.fields },
     { ...edit, editedAt },
   );
   return { dayLog, editTimes: { fields: fieldEditedAt, adjustments }, revision };
+}
+
+function hasHistoryChange(storedLog: DayLog, editedLog: DayLog): boolean {
+  return HISTORY_FIELDS.some((field) => !isDeepStrictEqual(storedLog[field], editedLog[field]));
 }
 
 /** Applies all of `edits` in order, or none. Returns one merged log per edited date. */
@@ -64,15 +74,20 @@ export async function saveDayLogEdits(
 
     const firstRevision = tracker.revision - edits.length + 1;
     const dayLogByDate = new Map<LocalDate, DayLog>();
+    let isHistoryChanged = false;
     for (const [index, edit] of edits.entries()) {
-      const stored = await repositories.dayLog.findDayLog(user.id, edit.date);
+      const stored =
+        (await repositories.dayLog.findDayLog(user.id, edit.date)) ??
+        createEmptyStoredLog(edit.date);
       const edited = applyEdit(stored, edit, firstRevision + index, now);
       await repositories.dayLog.saveDayLog(user.id, edited);
       dayLogByDate.set(edit.date, edited.dayLog);
+      isHistoryChanged ||= hasHistoryChange(stored.dayLog, edited.dayLog);
     }
 
     const dayLogs = [...dayLogByDate.values()];
-    await rebuildDerivedData(repositories, tracker, today, dayLogs);
+    if (isHistoryChanged) await rebuildDerivedData(repositories, tracker, today, dayLogs);
+    else await updateLoggedFields(repositories, tracker, today, dayLogs);
     return dayLogs;
   });
 }

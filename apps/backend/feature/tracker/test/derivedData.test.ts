@@ -1,6 +1,6 @@
 import { generateHistory } from "@twotide/dev-backend/seed/generateHistory";
-import { it, TODAY } from "@twotide/dev-backend/testing/serverTest";
-import { analyzeCycles, DEFAULT_CYCLE_SETTINGS } from "@twotide/domain";
+import { it, NOW, TODAY } from "@twotide/dev-backend/testing/serverTest";
+import { analyzeCycles, type ChangedFields, DEFAULT_CYCLE_SETTINGS } from "@twotide/domain";
 import { expect } from "vitest";
 
 import { logHeadachePattern } from "../../../test/logHeadachePattern";
@@ -62,3 +62,28 @@ it("averages cycles from years ago when there are no recent ones", async ({ serv
 
   expect((await partner.getSharedToday()).sharedDay?.isPeriodNear).toBe(true);
 });
+
+it.for<[string, ChangedFields]>([
+  [TODAY, { mood: null }],
+  [TODAY, { sleepHours: 7, notes: "Private" }],
+  [TODAY, { ovulationTest: "positive" }],
+  ["2026-03-23", { mood: "down" }],
+])(
+  "stores the bytes of a full rebuild after the edit %s %j",
+  async ([date, fields], { server }) => {
+    server.clock.setNow(new Date("2026-02-01T12:00:00Z"));
+    const { tracker } = await server.createLinkedCouple();
+    server.clock.setNow(new Date(NOW));
+    await logHeadachePattern(tracker);
+    await tracker.putDayLog(TODAY, { periodFlag: "start", mood: "good" });
+    const readSharedDays = async () =>
+      JSON.stringify((await server.database.readTables()).sharedDays);
+
+    await tracker.putDayLog(date, fields);
+    const afterEdit = await readSharedDays();
+    await tracker.putSharing({ mood: true });
+    const afterFullRebuild = await readSharedDays();
+
+    expect(afterEdit).toBe(afterFullRebuild);
+  },
+);
