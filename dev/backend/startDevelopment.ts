@@ -17,6 +17,7 @@ import { startExpo } from "./startExpo";
 
 const DEFAULT_API_PORT = 3000;
 const DEFAULT_EXPO_PORT = 8081;
+const PARENT_POLL_INTERVAL_MS = 500;
 
 function exitWithMessage(message: string): never {
   console.error(message);
@@ -81,3 +82,9 @@ printSummary(apiPort, expoPort, await listTestLogins(dependencies));
 const expo = startExpo(apiPort, expoArguments);
 expo.on("exit", (exitCode) => process.exit(exitCode ?? 0));
 for (const event of ["SIGINT", "SIGTERM", "SIGHUP", "exit"]) process.on(event, () => expo.kill());
+
+// npm forwards SIGTERM only to the shell that runs this script, and that shell exits alone.
+const parentProcessId = process.ppid;
+setInterval(() => {
+  if (process.ppid !== parentProcessId) expo.kill();
+}, PARENT_POLL_INTERVAL_MS);
