@@ -1,0 +1,24 @@
+import { analyzeCycles, type CycleAnalysis } from "@twotide/domain";
+import { createContext, type PropsWithChildren, type ReactNode, useMemo } from "react";
+
+import { useToday } from "./ClockContext";
+import { useSyncState } from "./SyncContext";
+import { useRequiredContext } from "./useRequiredContext";
+
+const CycleAnalysisContext = createContext<CycleAnalysis | null>(null);
+
+/** Analyzes the logs once per change for all screens. */
+export function CycleAnalysisProvider({ children }: PropsWithChildren): ReactNode {
+  const today = useToday();
+  const dayLogs = useSyncState((state) => state.dayLogs);
+  const cycleSettings = useSyncState((state) => state.cycleSettings);
+  const analysis = useMemo(
+    () => analyzeCycles({ dayLogs, cycleSettings, today }),
+    [dayLogs, cycleSettings, today],
+  );
+  return <CycleAnalysisContext value={analysis}>{children}</CycleAnalysisContext>;
+}
+
+export function useCycleAnalysis(): CycleAnalysis {
+  return useRequiredContext(CycleAnalysisContext, "CycleAnalysisContext");
+}

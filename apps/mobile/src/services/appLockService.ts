@@ -1,0 +1,3 @@
+export type AppLockService = Record<string, never>;
+
+export const appLockService: AppLockService = {}; // STUB

@@ -1,0 +1,3 @@
+export type FileService = Record<string, never>;
+
+export const fileService: FileService = {}; // STUB

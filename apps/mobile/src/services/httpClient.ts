@@ -1,0 +1,28 @@
+import { ApiError, type ApiRequest, type Transport } from "@twotide/contracts";
+import axios from "axios";
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export type HttpClient = {
+  sendRequest: (request: ApiRequest, token: string | null) => ReturnType<Transport>;
+};
+
+export function createHttpClient(
+  apiUrl: string,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
+): HttpClient {
+  const client = axios.create({ baseURL: apiUrl, timeout: timeoutMs, validateStatus: () => true });
+
+  return {
+    async sendRequest({ method, path, body }, token) {
+      const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      try {
+        const response = await client.request({ method, url: path, data: body, headers });
+        return { status: response.status, body: response.data };
+      } catch {
+        // An axios error holds the request's token and body, so it is not kept as the cause.
+        throw new ApiError(null);
+      }
+    },
+  };
+}

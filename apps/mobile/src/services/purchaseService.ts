@@ -1,0 +1,1 @@
+export type PurchaseService = Record<string, never>; // STUB

@@ -1,0 +1,44 @@
+import type { QueryClient } from "@tanstack/react-query";
+import {
+  openSyncStore,
+  type SyncState,
+  type SyncStore,
+  type SyncStoreOptions,
+} from "@twotide/sync";
+
+import { openQueryCache } from "../api/queryCache";
+import { ignoreError } from "../utils/ignoreError";
+import type { DeviceStore } from "./deviceStore";
+
+export type UserStores = {
+  syncStore: SyncStore;
+  queryClient: QueryClient;
+  closeStores: () => Promise<void>;
+};
+
+export async function openUserStores(
+  options: SyncStoreOptions,
+  deviceStore: DeviceStore,
+): Promise<UserStores> {
+  const syncStore = await openSyncStore(options);
+  const { queryClient, closeCache } = await openQueryCache(options);
+
+  function mirrorAppearance({ user: { language, theme } }: SyncState): void {
+    const settings = deviceStore.state.getState();
+    if (settings.language === language && settings.theme === theme) return;
+    // The account holds both values, so the next launch repeats a failed write.
+    deviceStore.updateSettings({ language, theme }).catch(ignoreError);
+  }
+  mirrorAppearance(syncStore.state.getState());
+  const stopMirroring = syncStore.state.subscribe(mirrorAppearance);
+
+  return {
+    syncStore,
+    queryClient,
+    async closeStores() {
+      stopMirroring();
+      closeCache();
+      await syncStore.closeStore();
+    },
+  };
+}

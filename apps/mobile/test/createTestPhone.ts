@@ -1,0 +1,100 @@
+import { randomUUID } from "node:crypto";
+
+import { act } from "@testing-library/react-native";
+import { ApiError } from "@twotide/contracts";
+import { createFakes } from "@twotide/dev-mobile/fakes/createFakes";
+
+import { createFakeFileService } from "./fakeFileService";
+import { http, NOW } from "./testApi";
+
+function addListener(listeners, listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function createMemoryStorage(phone) {
+  const values = phone.storedValues;
+  return {
+    getAllKeys: async () => [...values.keys()],
+    getItem: async (key) => values.get(key) ?? null,
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    setItem: async (key, value) => {
+      if (phone.isStorageFull) throw new Error("Storage is full");
+      values.set(key, value);
+    },
+    removeItem: async (key) => void values.delete(key),
+    multiRemove: async (keys) => {
+      for (const key of keys) values.delete(key);
+    },
+  };
+}
+
+/** A phone whose storage outlives the app. Tests read and assign its fields. */
+export function createTestPhone({
+  now = NOW,
+  timeZone = "UTC",
+  languageTags = ["en-US"],
+  firstWeekday = 0,
+  fakeStates = {},
+} = {}) {
+  const appStateListeners = new Set();
+  const reconnectListeners = new Set();
+  const backButtonListeners = new Set();
+
+  const phone = {
+    now,
+    timeZone,
+    token: null,
+    isOnline: true,
+    isStorageFull: false,
+    storedValues: new Map(),
+    /** The requests that reached the server. */
+    requests: [],
+    setAppState: (status) =>
+      act(async () => {
+        for (const listener of [...appStateListeners]) listener(status);
+      }),
+    restoreConnection: () =>
+      act(async () => {
+        phone.isOnline = true;
+        for (const listener of [...reconnectListeners]) listener();
+      }),
+    pressBackButton: () => act(async () => [...backButtonListeners].at(-1)?.()),
+  };
+
+  phone.services = {
+    ...createFakes(fakeStates),
+    files: createFakeFileService(),
+    storage: createMemoryStorage(phone),
+    clock: { getNow: () => new Date(phone.now), getTimeZone: () => phone.timeZone },
+    http: {
+      sendRequest: async (request, token) => {
+        if (!phone.isOnline) throw new ApiError(null);
+        phone.requests.push(request);
+        return http.sendRequest(request, token);
+      },
+    },
+    tokenStore: {
+      getToken: async () => phone.token,
+      setToken: async (token) => {
+        phone.token = token;
+      },
+      deleteToken: async () => {
+        phone.token = null;
+      },
+    },
+    device: {
+      createId: () => randomUUID(),
+      getLanguageTags: () => languageTags,
+      getFirstWeekday: () => firstWeekday,
+      playHaptic: jest.fn(),
+      copyText: jest.fn(async () => true),
+      shareText: jest.fn(async () => undefined),
+      openSystemSettings: jest.fn(async () => undefined),
+      subscribeToAppState: (listener) => addListener(appStateListeners, listener),
+      subscribeToReconnect: (listener) => addListener(reconnectListeners, listener),
+      subscribeToBackButton: (listener) => addListener(backButtonListeners, listener),
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,3 @@
+module.exports = async function stopApiServers() {
+  await Promise.all(globalThis.apiServers.map((server) => server.stopServer()));
+};
