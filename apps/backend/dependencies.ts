@@ -17,7 +17,7 @@ export type PushSender = {
   sendNotification: (token: string, title: string, body: string) => Promise<void>;
 };
 
-export type VerifiedPurchase = Pick<SubscriptionRow, "plan" | "status" | "expiresAt"> & {
+type VerifiedPurchase = Pick<SubscriptionRow, "plan" | "status" | "expiresAt"> & {
   /** Stays the same across renewals. */
   storeSubscriptionId: string;
 };

@@ -1,6 +1,6 @@
 import { type DestinationStream, type Logger, pino } from "pino";
 
-export type ErrorFields = { errorName: string; errorCode?: string; constraint?: string };
+type ErrorFields = { errorName: string; errorCode?: string; constraint?: string };
 
 /** Writes JSON lines to `destination`, or to standard output. */
 export function createLogger(destination?: DestinationStream): Logger {

@@ -10,9 +10,10 @@ function refuseLargeBody(): never {
 
 export function limitBodySize(): MiddlewareHandler {
   const measureBody = bodyLimit({ maxSize: MAX_REQUEST_BYTES, onError: refuseLargeBody });
-  // `bodyLimit` opens a web stream for every body. Node enforces a declared length without one.
-  return (context, next) =>
-    Number(context.req.header("Content-Length")) <= MAX_REQUEST_BYTES
-      ? next()
-      : measureBody(context, next);
+  return (context, next) => {
+    // Node enforces a declared length, so only other bodies need the slower streaming check.
+    const declaredLength = context.req.header("Content-Length");
+    if (declaredLength === undefined) return measureBody(context, next);
+    return Number(declaredLength) <= MAX_REQUEST_BYTES ? next() : refuseLargeBody();
+  };
 }

@@ -3,7 +3,7 @@ import { and, eq, lt, notExists } from "drizzle-orm";
 
 import { getFirstRow, type QueryExecutor } from "../../infra/database/queryExecutor";
 
-export type AccountRow = typeof accounts.$inferSelect;
+type AccountRow = typeof accounts.$inferSelect;
 export type UserRow = typeof users.$inferSelect;
 
 export type AccountRepository = {

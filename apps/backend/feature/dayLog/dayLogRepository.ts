@@ -8,7 +8,7 @@ export type StoredDayLog = { dayLog: DayLog; editTimes: EditTimes; revision: num
 
 /** The fields that pattern alerts and the shared cycle fields are derived from. */
 export const HISTORY_FIELDS = ["date", "periodFlag", "isOneDayPeriod", "symptoms"] as const;
-export type HistoryEntry = Pick<DayLog, (typeof HISTORY_FIELDS)[number]>;
+type HistoryEntry = Pick<DayLog, (typeof HISTORY_FIELDS)[number]>;
 
 export type DayLogRepository = {
   findDayLog: (trackerId: string, date: LocalDate) => Promise<StoredDayLog | undefined>;

@@ -3,7 +3,7 @@ import { eq, lte, sql } from "drizzle-orm";
 
 import type { QueryExecutor } from "../../infra/database/queryExecutor";
 
-export type EmailCodeRow = typeof emailCodes.$inferSelect;
+type EmailCodeRow = typeof emailCodes.$inferSelect;
 
 export type EmailCodeRepository = {
   /** Replaces the address's previous code. */

@@ -7,7 +7,7 @@ import type { UserRow } from "../account/accountRepository";
 import type { SharedDayRow } from "../sharing/sharedDayRepository";
 import type { SubscriptionRow } from "../subscription/subscriptionRepository";
 
-export type LinkRow = typeof links.$inferSelect;
+type LinkRow = typeof links.$inferSelect;
 type Member = Pick<UserRow, "id" | "displayName">;
 
 /** Everything that authorizes and answers `GET /shared/today`, read in one snapshot. */

@@ -4,7 +4,7 @@ import { and, eq, lte } from "drizzle-orm";
 
 import type { QueryExecutor } from "../../infra/database/queryExecutor";
 
-export type NonceRow = typeof oauthNonces.$inferSelect;
+type NonceRow = typeof oauthNonces.$inferSelect;
 export type IdentityRow = typeof oauthIdentities.$inferSelect;
 
 export type OAuthRepository = {

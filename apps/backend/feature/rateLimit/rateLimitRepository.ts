@@ -3,7 +3,7 @@ import { and, eq, gt, inArray, lte, sql } from "drizzle-orm";
 
 import { getFirstRow, type QueryExecutor } from "../../infra/database/queryExecutor";
 
-export type RateLimitRow = typeof rateLimits.$inferSelect;
+type RateLimitRow = typeof rateLimits.$inferSelect;
 
 export type RateLimitRepository = {
   /**

@@ -1,7 +1,7 @@
 import type { PurchaseReceipt } from "@twotide/contracts";
 import { DAY_MS, type Entitlement, type Plan } from "@twotide/domain";
 
-import { AppError, callExternalService } from "../../appError";
+import { AppError, callExternalService, createSessionEndedError } from "../../appError";
 import type { AppDependencies } from "../../dependencies";
 import type { UserRow } from "../account/accountRepository";
 import { getEntitlement } from "./entitlement";
@@ -22,6 +22,19 @@ function shouldReplaceSubscription(
     stored?.storeSubscriptionId === verified.storeSubscriptionId ||
     getAccessEndTime(verified) >= getAccessEndTime(stored)
   );
+}
+
+async function saveVerifiedSubscription(
+  { runTransaction }: AppDependencies,
+  verified: SubscriptionRow,
+): Promise<void> {
+  await runTransaction(async (repositories) => {
+    if (!(await repositories.account.lockUser(verified.ownerId))) throw createSessionEndedError();
+    const stored = await repositories.subscription.findSubscription(verified.ownerId);
+    if (shouldReplaceSubscription(stored, verified)) {
+      await repositories.subscription.saveSubscription(verified);
+    }
+  });
 }
 
 export async function submitReceipt(
@@ -46,11 +59,7 @@ export async function submitReceipt(
     throw new AppError("receipt_in_use", "receipt: the subscription belongs to another account");
   }
 
-  const stored = await repositories.subscription.findSubscription(user.id);
-  const verified = { ...purchase, store, ownerId: user.id };
-  if (shouldReplaceSubscription(stored, verified)) {
-    await repositories.subscription.saveSubscription(verified);
-  }
+  await saveVerifiedSubscription(dependencies, { ...purchase, store, ownerId: user.id });
   return getEntitlement(dependencies, user, await repositories.link.findActiveLink(user.id));
 }
 

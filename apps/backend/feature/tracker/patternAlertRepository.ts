@@ -3,7 +3,7 @@ import { eq, sql } from "drizzle-orm";
 
 import type { QueryExecutor } from "../../infra/database/queryExecutor";
 
-export type PatternAlertRow = typeof patternAlerts.$inferSelect;
+type PatternAlertRow = typeof patternAlerts.$inferSelect;
 
 export type PatternAlertRepository = {
   /** In no particular order. */

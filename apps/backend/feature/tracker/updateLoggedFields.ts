@@ -8,7 +8,7 @@ const HISTORY_DERIVED_FIELDS = ["phase", "isPeriodNear", "periodDay", "patternAl
 
 /**
  * Gives the same SharedDay as `rebuildDerivedData` without loading the history. Only for edits that
- * changed no field of a `HistoryEntry`.
+ * changed none of the `HISTORY_FIELDS`.
  */
 export async function updateLoggedFields(
   repositories: Repositories,

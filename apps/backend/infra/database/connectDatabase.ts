@@ -1,11 +1,14 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import { Pool, type PoolClient } from "pg";
 
+import { AppError } from "../../appError";
 import { createRepositories, type Repositories, type RunTransaction } from "./repositories";
 
 export const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
+/** Enforced by the driver, for a connection that stops answering without closing. */
+const RESPONSE_TIMEOUT_MS = QUERY_TIMEOUT_MS + 1000;
 
 export type DatabaseConnection = {
   repositories: Repositories;
@@ -34,6 +37,7 @@ export function connectDatabase(
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: QUERY_TIMEOUT_MS,
+    query_timeout: RESPONSE_TIMEOUT_MS,
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: QUERY_TIMEOUT_MS,
@@ -48,12 +52,17 @@ export function connectDatabase(
     repositories: createRepositories(drizzle({ client: pool, casing: "snake_case" })),
     async runTransaction(operation) {
       const client = await pool.connect();
+      const runOnClient = runnerByClient.get(client) ?? createTransactionRunner(client);
+      runnerByClient.set(client, runOnClient);
+      let shouldDestroyClient = false;
       try {
-        const runOnClient = runnerByClient.get(client) ?? createTransactionRunner(client);
-        runnerByClient.set(client, runOnClient);
         return await runOnClient(operation);
+      } catch (error) {
+        // After any error but a refusal, the connection may be dead or still in the transaction.
+        shouldDestroyClient = !(error instanceof AppError);
+        throw error;
       } finally {
-        client.release();
+        client.release(shouldDestroyClient);
       }
     },
     closeConnections: () => pool.end(),
