@@ -1,3 +1,4 @@
+import { RECORD_ID } from "@twotide/dev-backend/testing/routeTable";
 import { it, NOW, TODAY } from "@twotide/dev-backend/testing/serverTest";
 import { linkCouple } from "@twotide/dev-backend/users/createUserFactory";
 import {
@@ -131,10 +132,12 @@ it("keeps the partner's response byte-identical when private fields change, unde
     const property = fc.asyncProperty(
       createChangesArbitrary(VISIBLE_DATES, SHARING_CATEGORIES),
       createPrivateChangesArbitrary(switches),
-      async (baselineChanges, privateChanges) => {
+      fc.integer({ min: 23, max: 25 }),
+      async (baselineChanges, privateChanges, anniversaryDay) => {
         await writeChanges(baselineChanges);
         const expectedResponse = await readPartnerResponse();
 
+        await tracker.putAnniversary({ id: RECORD_ID, month: 3, day: anniversaryDay, title: "Us" });
         await writeChanges(privateChanges);
 
         expect(await readPartnerResponse(), JSON.stringify(switches)).toBe(expectedResponse);
