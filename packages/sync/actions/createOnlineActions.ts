@@ -13,6 +13,11 @@ export function createOnlineActions(
 ): OnlineActions {
   const { api, clock, replica, queue, connection } = context;
 
+  /** Syncs also after a failure, because the server may have applied a request that timed out. */
+  function runMutation<Result>(task: () => Promise<Result>): Promise<Result> {
+    return connection.runTask(task).finally(() => void syncChanges());
+  }
+
   /** Sharing more must wait, or it could reveal a value that a queued edit removes. */
   async function drainQueue(): Promise<void> {
     await replayQueue(context);
@@ -24,7 +29,7 @@ export function createOnlineActions(
 
   async function liftRestriction(request: PutSharingRequest): Promise<void> {
     await drainQueue();
-    await connection.runTask(async () => {
+    await runMutation(async () => {
       await replica.updateData({ sharingSettings: await api.putSharing(request) });
     });
   }
@@ -36,7 +41,6 @@ export function createOnlineActions(
   /** A link change also changes the entitlement. It stands even if that refresh fails. */
   async function applyLinkChange(link: Link | null): Promise<void> {
     await updateAccount(await api.getAccount().catch(() => ({ link })));
-    void syncChanges();
   }
 
   async function deleteRecords(): Promise<void> {
@@ -46,7 +50,6 @@ export function createOnlineActions(
     await replica.updateData(
       clearRecords(replica.getData(), recordsEpoch, (record) => !deletedRecords.has(record)),
     );
-    void syncChanges();
   }
 
   return {
@@ -58,19 +61,19 @@ export function createOnlineActions(
       return connection.runTask(() => api.createLinkCode());
     },
     joinLink: (code) =>
-      connection.runTask(async () => {
+      runMutation(async () => {
         const link = await api.joinLink(code);
         await applyLinkChange(link);
         return link;
       }),
     endLink: () =>
-      connection.runTask(async () => {
+      runMutation(async () => {
         await api.endLink();
         await applyLinkChange(null);
       }),
-    deleteRecords: () => connection.runTask(deleteRecords),
+    deleteRecords: () => runMutation(deleteRecords),
     submitReceipt: (receipt) =>
-      connection.runTask(async () => {
+      runMutation(async () => {
         await updateAccount({ entitlement: await api.submitReceipt(receipt) });
       }),
     refreshAccount: () => connection.runTask(async () => updateAccount(await api.getAccount())),

@@ -1,6 +1,5 @@
 import { omitSupersededFields } from "../queue/omitSupersededFields";
-import type { QueuedLogEdit } from "../queue/queuedEdit";
-import { isLogEdit } from "../queue/queuedEdit";
+import { isLogEdit, type QueuedLogEdit } from "../queue/queuedEdit";
 import { upsertDayLogs } from "../replica/dayLogsByMonth";
 import { isRejectionError } from "./apiErrors";
 import type { SyncContext } from "./syncContext";

@@ -1,6 +1,5 @@
-import type { QueuedSettingEdit } from "../queue/queuedEdit";
-import { isRestriction } from "../queue/queuedEdit";
-import { removeAnniversary, upsertAnniversary } from "../replica/deriveState";
+import { isRestriction, type QueuedSettingEdit } from "../queue/queuedEdit";
+import { removeAnniversary, upsertAnniversary } from "../replica/anniversaryList";
 import type { LocalData } from "../replica/localData";
 import { isRejectionError } from "./apiErrors";
 import type { SyncContext } from "./syncContext";

@@ -1,7 +1,8 @@
-import type { Anniversary, LocalDate, SharingCategory } from "@twotide/domain";
+import type { LocalDate, SharingCategory } from "@twotide/domain";
 
 import { isLogEdit, type QueuedEdit } from "../queue/queuedEdit";
 import type { SyncState } from "../syncStore";
+import { compareAnniversaries, removeAnniversary, upsertAnniversary } from "./anniversaryList";
 import { applyLogEdit, listDayLogs } from "./dayLogsByMonth";
 import type { LocalData } from "./localData";
 
@@ -9,21 +10,6 @@ type DerivedState = Omit<SyncState, "connectionStatus" | "isSyncing" | "hasStora
 
 function sortUniqueDates(dates: LocalDate[]): LocalDate[] {
   return [...new Set(dates)].sort();
-}
-
-export function removeAnniversary(anniversaries: Anniversary[], id: string): Anniversary[] {
-  return anniversaries.filter((anniversary) => anniversary.id !== id);
-}
-
-export function upsertAnniversary(
-  anniversaries: Anniversary[],
-  anniversary: Anniversary,
-): Anniversary[] {
-  return [...removeAnniversary(anniversaries, anniversary.id), anniversary];
-}
-
-function compareAnniversaries(left: Anniversary, right: Anniversary): number {
-  return left.month - right.month || left.day - right.day || (left.id < right.id ? -1 : 1);
 }
 
 function summarizeQueue(

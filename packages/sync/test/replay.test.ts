@@ -1,9 +1,9 @@
-import { ApiError, MAX_BATCH_EDIT_COUNT, MAX_REQUEST_BYTES } from "@twotide/contracts";
+import { MAX_BATCH_EDIT_COUNT, MAX_REQUEST_BYTES } from "@twotide/contracts";
 import { DAY_MS, MAX_NOTES_LENGTH } from "@twotide/domain";
 import { describe, expect } from "vitest";
 
 import { ANNIVERSARY, createChanges, FUTURE_DATE, it, TODAY } from "./support/syncTest";
-import { createErrorResponse, createSyncedDevice } from "./support/testDevice";
+import { createErrorResponse, createSyncedDevice, dropResponse } from "./support/testDevice";
 
 describe("batches", () => {
   it("carry ten years to a second device", async ({ server, tracker, device }) => {
@@ -31,10 +31,7 @@ describe("batches", () => {
   });
 
   it("cause no notes conflict when replayed after a lost response", async ({ device }) => {
-    device.interceptOnce("PUT /daylogs", async (forwardRequest) => {
-      await forwardRequest();
-      throw new ApiError(null);
-    });
+    device.interceptOnce("PUT /daylogs", dropResponse);
     void device.editDayLog(TODAY, { notes: "First" });
     void device.editDayLog(TODAY, { notes: "Second" });
     await device.syncOnline();

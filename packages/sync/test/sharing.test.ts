@@ -1,9 +1,9 @@
-import { MAX_BATCH_EDIT_COUNT } from "@twotide/contracts";
+import { ApiError, MAX_BATCH_EDIT_COUNT } from "@twotide/contracts";
 import { DAY_MS } from "@twotide/domain";
-import { describe, expect } from "vitest";
+import { describe, expect, vi } from "vitest";
 
 import { createChanges, it, TODAY } from "./support/syncTest";
-import { createErrorResponse, createSyncedDevice } from "./support/testDevice";
+import { createErrorResponse, createSyncedDevice, dropResponse } from "./support/testDevice";
 
 describe("a restriction", () => {
   it("is pending until the server confirms it", async ({ device }) => {
@@ -114,6 +114,16 @@ describe("sharing more", () => {
     await device.store.createLinkCode();
 
     expect(device.listWriteRoutes()).toEqual(["PUT /sharing", "POST /link/code"]);
+  });
+
+  it("shows a switch that the server turned on although the response was lost", async ({
+    device,
+  }) => {
+    device.interceptOnce("PUT /sharing", dropResponse);
+
+    await expect(device.store.enableSharing("notes")).rejects.toBeInstanceOf(ApiError);
+
+    await vi.waitFor(() => expect(device.getState().sharingSettings.notes).toBe(true));
   });
 
   it("fails offline and is not queued", async ({ device }) => {

@@ -10,6 +10,11 @@ export function createErrorResponse(code, details = {}) {
   };
 }
 
+export async function dropResponse(forwardRequest) {
+  await forwardRequest();
+  throw new ApiError(null);
+}
+
 export function getRoute({ method, path }) {
   return `${method} ${path.split("?")[0]}`;
 }
