@@ -25,6 +25,11 @@ export async function openQueryCache({ storage, userId }: CacheLocation): Promis
     defaultOptions: {
       queries: { gcTime: Number.POSITIVE_INFINITY, networkMode: "always", retry: false },
       mutations: { gcTime: Number.POSITIVE_INFINITY, networkMode: "always" },
+      dehydrate: {
+        // The default drops a query from storage when its refetch fails, as it does offline.
+        shouldDehydrateQuery: (query) => query.state.data !== undefined,
+        shouldDehydrateMutation: () => false,
+      },
     },
   });
   const persister = createAsyncStoragePersister({

@@ -1,0 +1,19 @@
+import type { QueryKey } from "@tanstack/react-query";
+
+/** The prefix of everything that the server serves through a link. */
+export const LINK_DATA_KEY = ["linkData"] as const;
+
+/** The prefix of what the user wrote to the linked person and has not sent. */
+export const UNSENT_DATA_KEY = ["unsentData"] as const;
+
+export const LINK_CODE_KEY = ["linkCode"] as const;
+
+export type LinkDataName = "sharedToday" | "messages" | "coachingRecords";
+
+export function getLinkDataKey(name: LinkDataName, linkId: string | null): QueryKey {
+  return [...LINK_DATA_KEY, name, linkId];
+}
+
+export function getUnsentDataKey(name: "draft" | "messages", linkId: string): QueryKey {
+  return [...UNSENT_DATA_KEY, name, linkId];
+}

@@ -1,0 +1,41 @@
+import { skipToken, type UseQueryResult, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
+
+import { useNow } from "../contexts/ClockContext";
+import { useServices } from "../contexts/ServicesContext";
+import { useSyncState } from "../contexts/SyncContext";
+import { getReadableLinkId, type LinkData } from "./linkCache";
+import { getLinkDataKey, LINK_DATA_KEY, type LinkDataName } from "./queryKeys";
+
+export type LinkQuery<Response> = UseQueryResult<LinkData<Response>>;
+
+/** Has no data, and sends no request, while the user is unlinked or not entitled. */
+export function useLinkQuery<Response extends object>(
+  name: LinkDataName,
+  fetchResponse: () => Promise<Response>,
+  refetchInterval?: number,
+): LinkQuery<Response> {
+  const { clock } = useServices();
+  const now = useNow();
+  const linkId = useSyncState((state) => getReadableLinkId(state, now));
+
+  async function fetchLinkData(): Promise<LinkData<Response>> {
+    return { ...(await fetchResponse()), fetchedAt: clock.getNow().toISOString() };
+  }
+
+  return useQuery({
+    queryKey: getLinkDataKey(name, linkId),
+    queryFn: linkId ? fetchLinkData : skipToken,
+    refetchInterval,
+  });
+}
+
+/** The returned function refetches `name`, or all link data in use. It never rejects. */
+export function useRefreshLinkData(name?: LinkDataName): () => Promise<void> {
+  const queryClient = useQueryClient();
+
+  return useCallback(() => {
+    const queryKey = name ? [...LINK_DATA_KEY, name] : LINK_DATA_KEY;
+    return queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  }, [queryClient, name]);
+}
