@@ -1,7 +1,34 @@
-import type { AppLockService } from "@twotide/mobile/src/services/appLockService";
+import type {
+  AppLockService,
+  AuthenticationResult,
+} from "@twotide/mobile/src/services/appLockService";
 
-export type FakeAppLockService = AppLockService & { state: never };
+type FakeAppLockState = {
+  authenticationResult: AuthenticationResult;
+  promptCount: number;
+  isPreviewHidden: boolean;
+};
 
-export function createFakeAppLockService(_initialState?: unknown): FakeAppLockService {
-  return { cancelAllNotifications: async () => undefined } as never; // STUB
+export type FakeAppLockService = AppLockService & { state: FakeAppLockState };
+
+export function createFakeAppLockService(
+  initialState?: Partial<FakeAppLockState>,
+): FakeAppLockService {
+  const state: FakeAppLockState = {
+    authenticationResult: "authenticated",
+    promptCount: 0,
+    isPreviewHidden: false,
+    ...initialState,
+  };
+
+  return {
+    state,
+    async authenticateUser() {
+      state.promptCount += 1;
+      return state.authenticationResult;
+    },
+    async setPreviewHidden(isHidden) {
+      state.isPreviewHidden = isHidden;
+    },
+  };
 }

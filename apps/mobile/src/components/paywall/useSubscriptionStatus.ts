@@ -1,0 +1,31 @@
+import { countRemainingDays } from "@twotide/domain";
+
+import { useNow } from "../../contexts/ClockContext";
+import { useSyncState } from "../../contexts/SyncContext";
+
+const STATUSES_BY_SOURCE = {
+  signupTrial: { current: "trial", ended: "trialEnded" },
+  ownSubscription: { current: "subscribed", ended: "subscriptionEnded" },
+  linkedSubscription: { current: "covered", ended: "subscriptionEnded" },
+} as const;
+
+type SubscriptionStatus = {
+  /** `covered` is access through the linked person's subscription. */
+  status:
+    | "trial"
+    | "subscribed"
+    | "covered"
+    | "trialEnded"
+    | "subscriptionEnded"
+    | "neverSubscribed";
+  remainingDayCount: number;
+};
+
+export function useSubscriptionStatus(): SubscriptionStatus {
+  const entitlement = useSyncState((state) => state.entitlement);
+  const remainingDayCount = countRemainingDays(entitlement, useNow());
+  if (entitlement.source === null) return { status: "neverSubscribed", remainingDayCount };
+
+  const { current, ended } = STATUSES_BY_SOURCE[entitlement.source];
+  return { status: remainingDayCount > 0 ? current : ended, remainingDayCount };
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import type { SyncState } from "@twotide/sync";
+import type { TFunction } from "i18next";
+import Download from "lucide-react-native/icons/download";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Upload from "lucide-react-native/icons/upload";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSyncState } from "../../contexts/SyncContext";
+import { SettingsRow } from "./SettingsRow";
+
+export function RecordRows(): ReactNode {
+  const { t } = useTranslation("settings");
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <SettingsRow
+        icon={SlidersHorizontal}
+        title={t("records.cycleSettings")}
+        onPress={() => navigation.navigate("CycleSettings")}
+      />
+      <SettingsRow
+        icon={Download}
+        title={t("records.import")}
+        onPress={() => navigation.navigate("Import")}
+      />
+      <SettingsRow
+        icon={Upload}
+        title={t("records.export")}
+        onPress={() => navigation.navigate("Export")}
+      />
+    </>
+  );
+}
+
+function describeSyncState(t: TFunction<["settings", "common"]>, state: SyncState): string {
+  if (state.rejectedEdits.length > 0 || state.hasStorageFailure) return t("sync.needsAttention");
+  if (state.pendingEditCount > 0) return t("sync.pending", { count: state.pendingEditCount });
+  return state.connectionStatus === "online" ? t("sync.upToDate") : t("common:offline");
+}
+
+export function SyncRow(): ReactNode {
+  const { t } = useTranslation(["settings", "common"]);
+  const navigation = useNavigation();
+  const description = useSyncState((state) => describeSyncState(t, state));
+
+  return (
+    <SettingsRow
+      icon={RefreshCw}
+      title={t("sync.title")}
+      value={description}
+      onPress={() => navigation.navigate("SyncStatus")}
+    />
+  );
+}
