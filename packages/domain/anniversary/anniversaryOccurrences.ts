@@ -1,6 +1,7 @@
 import {
   compareByDate,
   createLocalDate,
+  getDayOfMonth,
   getEarlierDate,
   getLastDate,
   getMonth,
@@ -48,4 +49,20 @@ export function listUpcomingAnniversaries(
       return { date: date >= today ? date : getOccurrenceDate(anniversary, year + 1), anniversary };
     })
     .sort(compareByDate);
+}
+
+/** Like the next occurrence, except that February 29 advances to the next leap year. */
+export function getNextExactDate(anniversary: Anniversary, today: LocalDate): LocalDate {
+  for (let year = getYear(today); ; year++) {
+    const date = getOccurrenceDate(anniversary, year);
+    if (date >= today && getDayOfMonth(date) === anniversary.day) return date;
+  }
+}
+
+export function getMonthAndDay(date: LocalDate): Pick<Anniversary, "month" | "day"> {
+  return { month: Number(date.slice(5, 7)), day: getDayOfMonth(date) };
+}
+
+export function isLeapDay(date: LocalDate): boolean {
+  return date.endsWith("-02-29");
 }

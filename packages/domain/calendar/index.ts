@@ -1,3 +1,4 @@
 export * from "./cyclePosition";
 export * from "./listCalendarDays";
+export * from "./listMarkedDays";
 export * from "./predictedRanges";

@@ -1,0 +1,65 @@
+import { type CalendarDayState, getDayOfMonth, type LocalDate } from "@twotide/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { ColorToken } from "../../theme/tokens";
+import { Text } from "../common/Text";
+
+type DiscStyle = { fill: string; border: string; color: ColorToken };
+
+const STYLE_BY_STATE: Record<CalendarDayState, DiscStyle> = {
+  period: { fill: "bg-period", border: "", color: "onPeriod" },
+  predicted: {
+    fill: "bg-predicted",
+    border: "border border-dashed border-onPredicted",
+    color: "onPredicted",
+  },
+  fertile: { fill: "bg-fertile", border: "", color: "onFertile" },
+  ovulation: { fill: "bg-surface", border: "border-[3px] border-fertile", color: "onFertile" },
+  none: { fill: "", border: "", color: "text" },
+};
+
+function getDiscStyle(state: CalendarDayState, isToday: boolean, isMuted: boolean): DiscStyle {
+  const style = STYLE_BY_STATE[state];
+  if (state !== "none") return isToday ? { ...style, border: "border-[3px] border-today" } : style;
+  if (isToday) return { ...style, fill: "bg-today", color: "onToday" };
+  return isMuted ? { ...style, color: "textMuted" } : style;
+}
+
+type DayDiscProps = {
+  date: LocalDate;
+  state: CalendarDayState;
+  isToday: boolean;
+  isMuted: boolean;
+};
+
+export function DayDisc({ date, state, isToday, isMuted }: DayDiscProps): ReactNode {
+  const { fill, border, color } = getDiscStyle(state, isToday, isMuted);
+  const plainWeight = isMuted ? "regular" : "medium";
+
+  return (
+    <View
+      className={`h-[38px] w-[38px] items-center justify-center rounded-[19px] ${fill} ${border}`}
+    >
+      <Text variant="bodyDense" weight={fill ? "semibold" : plainWeight} color={color} isLatin>
+        {getDayOfMonth(date)}
+      </Text>
+    </View>
+  );
+}
+
+export type Band = "period" | "fertile";
+
+const LAST_COLUMN_INDEX = 6;
+
+type BandConnectorProps = { band: Band; columnIndex: number };
+
+/** Joins a disc to the next column's, from centre to centre, so that they read as one band. */
+export function BandConnector({ band, columnIndex }: BandConnectorProps): ReactNode {
+  if (columnIndex === LAST_COLUMN_INDEX) return null;
+  return (
+    <View
+      className={`pointer-events-none absolute top-0 left-1/2 h-[38px] w-full ${band === "period" ? "bg-period" : "bg-fertile"}`}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { getFirstDate } from "@twotide/domain";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useLocale } from "../../contexts/LocaleContext";
+import { capitalizeText } from "../../utils/capitalizeText";
+import { Icon } from "../common/Icon";
+import { IconButton } from "../common/IconButton";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { MonthPickerSheet } from "./MonthPickerSheet";
+import type { MonthNavigation } from "./useMonthNavigation";
+
+/** The buttons wrap above the title, so they stay under the thumb whatever the month's name. */
+export function MonthHeader({ monthNavigation }: { monthNavigation: MonthNavigation }): ReactNode {
+  const { t } = useTranslation(["calendar", "common"]);
+  const { formatDate } = useLocale();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { month, currentMonth, canShiftMonth, selectMonth, shiftMonth } = monthNavigation;
+  const firstDate = getFirstDate(month);
+
+  return (
+    <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-1 pt-2 pl-1">
+      <Touchable
+        aria-label={t("chooseMonth", { month: formatDate(firstDate, "monthWithYear") })}
+        aria-live="polite"
+        className="grow"
+        onPress={() => setIsPickerOpen(true)}
+      >
+        <Text variant="secondaryDense" weight="medium" color="textMuted">
+          {formatDate(firstDate, "year")}
+        </Text>
+        <View className="flex-row items-center gap-1">
+          <Text variant="titleDense">{capitalizeText(formatDate(firstDate, "month"))}</Text>
+          <Icon icon={ChevronDown} size={18} color="textMuted" />
+        </View>
+      </Touchable>
+      <View className="flex-row gap-2 py-1">
+        {month !== currentMonth && (
+          <Touchable
+            aria-label={t("goToToday")}
+            className="h-11 justify-center rounded-full bg-accentSoft px-3.5"
+            onPress={() => selectMonth(currentMonth)}
+          >
+            <Text variant="bodyDense" weight="semibold" color="accent">
+              {t("common:today")}
+            </Text>
+          </Touchable>
+        )}
+        <IconButton
+          icon={ChevronLeft}
+          label={t("common:actions.previousMonth")}
+          isDisabled={!canShiftMonth(-1)}
+          onPress={() => shiftMonth(-1)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t("common:actions.nextMonth")}
+          isDisabled={!canShiftMonth(1)}
+          onPress={() => shiftMonth(1)}
+        />
+      </View>
+      {isPickerOpen && (
+        <MonthPickerSheet
+          monthNavigation={monthNavigation}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
