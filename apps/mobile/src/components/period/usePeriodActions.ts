@@ -1,0 +1,72 @@
+import {
+  type DayLogChange,
+  invertChanges,
+  type LocalDate,
+  type PeriodFlag,
+  type PeriodPlan,
+  planPastPeriod,
+  planPeriodAction,
+} from "@twotide/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useSyncState, useSyncStore } from "../../contexts/SyncContext";
+import { useShowToast } from "../common/ToastProvider";
+
+type PeriodQuestion = Extract<PeriodPlan, { kind: "askSameOrNew" | "askStartDate" }> & {
+  /** The tap that raised the question. */
+  action: PeriodFlag;
+};
+
+export type PeriodActions = {
+  /** PeriodQuestionSheet shows it. Nothing is stored until it is answered. */
+  question: PeriodQuestion | null;
+  logAction: (action: PeriodFlag, date: LocalDate) => void;
+  logPeriod: (startDate: LocalDate, endDate: LocalDate) => void;
+  saveChanges: (changes: DayLogChange[], action: PeriodFlag) => void;
+  dismissQuestion: () => void;
+};
+
+/** Stores a period tap with an Undo toast, or holds the question that it raises. */
+export function usePeriodActions(): PeriodActions {
+  const { t } = useTranslation("home");
+  const { device } = useServices();
+  const syncStore = useSyncStore();
+  const showToast = useShowToast();
+  const sortedDayLogs = useSyncState((state) => state.dayLogs);
+  const analysis = useCycleAnalysis();
+  const [question, setQuestion] = useState<PeriodQuestion | null>(null);
+
+  function saveChanges(changes: DayLogChange[], action: PeriodFlag): void {
+    setQuestion(null);
+    if (changes.length === 0) {
+      showToast({ message: t("period.alreadyLogged") });
+      return;
+    }
+    const undoChanges = invertChanges(sortedDayLogs, changes);
+    void syncStore.editDayLogs(changes);
+    device.playHaptic();
+    showToast({
+      message: t(`period.saved.${action}`),
+      onUndo: () => void syncStore.editDayLogs(undoChanges),
+    });
+  }
+
+  function executePlan(plan: PeriodPlan, action: PeriodFlag): void {
+    if (plan.kind === "unchanged") saveChanges([], action);
+    else if (plan.kind === "apply") saveChanges(plan.changes, action);
+    else setQuestion({ ...plan, action });
+  }
+
+  return {
+    question,
+    logAction: (action, date) =>
+      executePlan(planPeriodAction({ sortedDayLogs, analysis, date, action }), action),
+    logPeriod: (startDate, endDate) =>
+      executePlan(planPastPeriod({ sortedDayLogs, analysis, startDate, endDate }), "end"),
+    saveChanges,
+    dismissQuestion: () => setQuestion(null),
+  };
+}
