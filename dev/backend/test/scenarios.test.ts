@@ -1,9 +1,10 @@
 import { addDays, analyzeCycles, listDates } from "@twotide/domain";
-import { describe, expect } from "vitest";
+import { describe, expect, onTestFinished } from "vitest";
 
 import { createScenario } from "../seed/createScenario";
 import { generateHistory } from "../seed/generateHistory";
 import { listTestLogins, seedTestLogins } from "../seed/testLogins";
+import { createTestServer } from "../testing/createTestServer";
 import { it, NOW, TODAY } from "../testing/serverTest";
 
 async function createClients(server, options) {
@@ -79,7 +80,10 @@ it.for([
 });
 
 describe("seeding the test logins", () => {
-  it("creates an account for each", async ({ server }) => {
+  it.for(["postgres", "memory"] as const)("creates each account in %s", async (repositoryKind) => {
+    const server = await createTestServer({ repositoryKind });
+    onTestFinished(server.close);
+
     await seedTestLogins(server.dependencies);
 
     expect(await listTestLogins(server.dependencies)).toHaveLength(7);

@@ -63,6 +63,14 @@ export const ROUTE_CASES: RouteCase[] = [
     idToken: REQUEST_TEXT,
     authorizationCode: REQUEST_TEXT,
   }),
+  defineRoute("public", "POST", "/auth/oauth", {
+    provider: "google",
+    nonce: REQUEST_TEXT,
+    clientId: REQUEST_TEXT,
+    authorizationCode: REQUEST_TEXT,
+    codeVerifier: REQUEST_TEXT,
+    redirectUri: REQUEST_TEXT,
+  }),
   defineRoute("public", "GET", `/auth/oauth/callback?code=${REQUEST_TEXT}`),
   defineRoute("public", "POST", "/auth/oauth/callback"),
 
