@@ -3,6 +3,7 @@ import * as z from "zod";
 
 export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
+export const EMAIL_CODE_MAX_ATTEMPTS = 5;
 export const EMAIL_RESEND_COOLDOWN_SECONDS = 30;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());

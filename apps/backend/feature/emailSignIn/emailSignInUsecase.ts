@@ -3,6 +3,7 @@ import { randomInt, randomUUID } from "node:crypto";
 import {
   EMAIL_CODE_LENGTH,
   EMAIL_CODE_LIFETIME_MINUTES,
+  EMAIL_CODE_MAX_ATTEMPTS,
   EMAIL_RESEND_COOLDOWN_SECONDS,
   type EmailStartRequest,
   type EmailVerifyRequest,
@@ -17,7 +18,6 @@ import { translations } from "../../infra/translations";
 import { consumeRateLimit, limitFailures, type RateLimit } from "../rateLimit/rateLimitUsecase";
 import { createSession } from "../session/sessionUsecase";
 
-const MAX_ATTEMPTS_PER_CODE = 5;
 const FAILURE_LIMIT: RateLimit = { name: "emailCodeFailures", maxCount: 10, windowMs: DAY_MS };
 const SEND_LIMITS: RateLimit[] = [
   { name: "emailCodeCooldown", maxCount: 1, windowMs: EMAIL_RESEND_COOLDOWN_SECONDS * 1000 },
@@ -76,7 +76,7 @@ async function redeemCode(
   const storedCode = await repositories.emailCode.incrementAttemptCount(emailHash);
   const isValid =
     storedCode?.codeHash === hashWithSecret(settings.authSecret, emailHash + code) &&
-    storedCode.attemptCount <= MAX_ATTEMPTS_PER_CODE &&
+    storedCode.attemptCount <= EMAIL_CODE_MAX_ATTEMPTS &&
     storedCode.expiresAt > clock.getNow();
   // Of concurrent requests with the right code, only one deletes the row.
   const isRedeemed = isValid && (await repositories.emailCode.deleteCode(emailHash));
