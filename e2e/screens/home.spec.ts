@@ -1,6 +1,6 @@
 import { addDays } from "@twotide/domain";
 
-import { NOW, TODAY } from "../support/appDriver";
+import { TODAY } from "../support/appDriver";
 import { putDayLogs, test } from "../support/fixtures";
 
 async function createTracker(createAccounts, cycleDay, cycleLengths = [28, 28, 28]) {
@@ -80,11 +80,7 @@ test("home on the expected day, with the fertile window hidden", async ({
   t,
 }) => {
   const tracker = await createTracker(createAccounts, 29, [16, 48, 20]);
-  await tracker.api.putCycleSettings({
-    changes: { isFertileWindowHidden: true },
-    editedAt: NOW,
-    recordsEpoch: 0,
-  });
+  await tracker.api.putCycleSettings({ isFertileWindowHidden: true });
   await app.launchApp(tracker);
   await app.getText(t("home:ring.due.overline")).waitFor();
   await app.captureScreen("home-due");
@@ -118,11 +114,7 @@ test("home loading, then stale", async ({ app, createAccounts, t }) => {
 
 test("home paused", async ({ app, createAccounts, t }) => {
   const tracker = await createTracker(createAccounts, 20);
-  await tracker.api.putCycleSettings({
-    changes: { pauseRanges: [{ startDate: TODAY, endDate: null }] },
-    editedAt: NOW,
-    recordsEpoch: 0,
-  });
+  await tracker.api.putCycleSettings({ pauseRanges: [{ startDate: TODAY, endDate: null }] });
   await app.launchApp(tracker);
   await app.getText(t("home:ring.paused.headline")).waitFor();
   await app.captureScreen("home-paused", { isFullHeight: true });

@@ -14,6 +14,7 @@ import { UnloggedPeriodCard } from "../cycleHistory/UnloggedPeriodCard";
 import { PartnerActivityRows } from "../messages/PartnerActivityRows";
 import { HiddenTodayRow } from "../sharing/HiddenTodayRow";
 import { HideTodayButton } from "../sharing/HideTodayButton";
+import { NotesConflictRow } from "../syncStatus/NotesConflictRow";
 import { SyncNoticeRow } from "../syncStatus/SyncNoticeRow";
 import { CycleCard } from "./CycleCard";
 import { DaySummaryCard } from "./DaySummaryCard";
@@ -46,6 +47,7 @@ export function HomeScreen(): ReactNode {
         <HiddenTodayRow />
         <NextStepRows status={status} />
         <SyncNoticeRow />
+        <NotesConflictRow />
         <PartnerActivityRows />
         <PatternRows />
       </RowGroup>

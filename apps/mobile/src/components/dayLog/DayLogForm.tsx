@@ -1,0 +1,36 @@
+import type { LocalDate } from "@twotide/domain";
+import type { ReactNode } from "react";
+
+import { useDeviceSetting } from "../../contexts/SessionContext";
+import { CravingsSection } from "./CravingsSection";
+import { ExerciseSection } from "./ExerciseSection";
+import { GynecologySection } from "./GynecologySection";
+import { IntimateDayCard } from "./IntimateDayCard";
+import { MoodSection } from "./MoodSection";
+import { NotesSection } from "./NotesSection";
+import { OvulationTestSection } from "./OvulationTestSection";
+import { PeriodSection } from "./PeriodSection";
+import { SleepSection } from "./SleepSection";
+import { SymptomsSection } from "./SymptomsSection";
+import { useDayLogEditor } from "./useDayLogEditor";
+
+/** Its text fields are uncontrolled, so its `key` must change with `date`. */
+export function DayLogForm({ date }: { date: LocalDate }): ReactNode {
+  const editor = useDayLogEditor(date);
+  const areHeartsShown = useDeviceSetting("areHeartsShown");
+
+  return (
+    <>
+      <PeriodSection editor={editor} />
+      <MoodSection editor={editor} />
+      <SymptomsSection editor={editor} />
+      <SleepSection editor={editor} />
+      <CravingsSection editor={editor} />
+      <ExerciseSection editor={editor} />
+      <OvulationTestSection editor={editor} />
+      <GynecologySection editor={editor} />
+      <NotesSection editor={editor} />
+      {areHeartsShown && <IntimateDayCard date={date} />}
+    </>
+  );
+}
