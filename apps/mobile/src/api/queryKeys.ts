@@ -9,11 +9,12 @@ export const UNSENT_DATA_KEY = ["unsentData"] as const;
 export const LINK_CODE_KEY = ["linkCode"] as const;
 
 export type LinkDataName = "sharedToday" | "messages" | "coachingRecords";
+export type UnsentDataName = "draft" | "messages";
 
 export function getLinkDataKey(name: LinkDataName, linkId: string | null): QueryKey {
   return [...LINK_DATA_KEY, name, linkId];
 }
 
-export function getUnsentDataKey(name: "draft" | "messages", linkId: string): QueryKey {
+export function getUnsentDataKey(name: UnsentDataName, linkId: string): QueryKey {
   return [...UNSENT_DATA_KEY, name, linkId];
 }

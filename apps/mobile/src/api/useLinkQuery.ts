@@ -13,7 +13,7 @@ export type LinkQuery<Response> = UseQueryResult<LinkData<Response>>;
 export function useLinkQuery<Response extends object>(
   name: LinkDataName,
   fetchResponse: () => Promise<Response>,
-  refetchInterval?: number,
+  refetchIntervalMs?: number,
 ): LinkQuery<Response> {
   const { clock } = useServices();
   const now = useNow();
@@ -26,7 +26,7 @@ export function useLinkQuery<Response extends object>(
   return useQuery({
     queryKey: getLinkDataKey(name, linkId),
     queryFn: linkId ? fetchLinkData : skipToken,
-    refetchInterval,
+    refetchInterval: refetchIntervalMs,
   });
 }
 
@@ -38,4 +38,21 @@ export function useRefreshLinkData(name?: LinkDataName): () => Promise<void> {
     const queryKey = name ? [...LINK_DATA_KEY, name] : LINK_DATA_KEY;
     return queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }, [queryClient, name]);
+}
+
+/** The returned function applies a change that the server has confirmed to the cached `name`. */
+export function useUpdateLinkData<Response>(
+  name: LinkDataName,
+): (getChanges: (response: Response) => Partial<Response>) => Promise<void> {
+  const queryClient = useQueryClient();
+  const linkId = useSyncState((state) => state.link?.id ?? null);
+
+  return async (getChanges) => {
+    const queryKey = getLinkDataKey(name, linkId);
+    // A read that started before the change would overwrite it.
+    await queryClient.cancelQueries({ queryKey });
+    const data = queryClient.getQueryData<LinkData<Response>>(queryKey);
+    if (data) queryClient.setQueryData(queryKey, { ...data, ...getChanges(data) });
+    void queryClient.invalidateQueries({ queryKey });
+  };
 }

@@ -1,3 +1,7 @@
+import { MINUTE_MS } from "@twotide/domain";
+
+import { useLatestMessages } from "../../api/useLatestMessages";
+
 export function useUnreadCount(): number {
-  return 0; // STUB
+  return useLatestMessages(MINUTE_MS).data?.unreadCount ?? 0;
 }

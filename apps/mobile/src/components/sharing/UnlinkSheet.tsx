@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSyncState, useSyncStore } from "../../contexts/SyncContext";
-import { useLinkedPerson } from "../../hooks/useLinkedPerson";
+import { useLinkedName } from "../../hooks/useLinkedName";
 import { ConfirmSheet } from "../common/ConfirmSheet";
 
 /** Ends the link for either role. */
@@ -13,10 +13,9 @@ export function UnlinkSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation("sharing");
   const { endLink } = useSyncStore();
   const role = useSyncState((state) => state.user.role);
-  const linkedPerson = useLinkedPerson();
+  const name = useLinkedName();
 
-  if (!linkedPerson) return null;
-  const { name } = linkedPerson;
+  if (!name) return null;
   return (
     <ConfirmSheet
       title={t("unlink.title", { name })}

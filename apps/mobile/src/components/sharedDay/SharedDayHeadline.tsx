@@ -1,0 +1,42 @@
+import type { SharedDay } from "@twotide/domain";
+import Droplet from "lucide-react-native/icons/droplet";
+import Sun from "lucide-react-native/icons/sun";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { MoodFace } from "../common/MoodFace";
+import { Text } from "../common/Text";
+import { TideIllustration } from "../common/TideIllustration";
+
+const PICTURE_SIZE = 64;
+
+/** The first shared fact of mood, phase and period nearness is the headline; the rest follow it. */
+export function SharedDayHeadline({ sharedDay }: { sharedDay: SharedDay }): ReactNode {
+  const { t } = useTranslation(["partnerHome", "records"]);
+  const { mood, phase, periodDay, isPeriodNear } = sharedDay;
+  const isPeriod = phase === "menstrual";
+
+  const phaseLabel = phase && t(`card.phases.${phase}`);
+  const [headline = t("card.genericTitle"), ...details] = [
+    mood && t(`card.moods.${mood}`),
+    periodDay ? t("records:periodDay", { day: periodDay }) : phaseLabel,
+    isPeriodNear && !isPeriod && t("card.periodNear"),
+  ].filter(Boolean);
+
+  return (
+    <View className="flex-row items-center gap-3.5">
+      {mood ? (
+        <MoodFace mood={mood} size={PICTURE_SIZE} tone={isPeriod ? "periodSoft" : undefined} />
+      ) : (
+        <TideIllustration icon={isPeriod ? Droplet : Sun} size={PICTURE_SIZE} />
+      )}
+      <View className="flex-1">
+        <Text role="heading" variant="headline">
+          {headline}
+        </Text>
+        {details.length > 0 && <Text color="textMuted">{details.join(" · ")}</Text>}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import Clock from "lucide-react-native/icons/clock";
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import Eye from "lucide-react-native/icons/eye";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useRefreshLinkData } from "../../api/useLinkQuery";
+import { useSharedToday } from "../../api/useSharedToday";
+import { useSyncState, useSyncStore } from "../../contexts/SyncContext";
+import { usePolling } from "../../hooks/usePolling";
+import { Banner } from "../common/Banner";
+import { Icon } from "../common/Icon";
+import { Skeleton } from "../common/Skeleton";
+import { Text } from "../common/Text";
+import { SharedDayCard } from "../sharedDay/SharedDayCard";
+import { SharedDaySkeleton } from "../sharedDay/SharedDaySkeleton";
+import { SharedPatternAlerts } from "../sharedDay/SharedPatternAlerts";
+
+/** The partner's own components on the server's response. Nothing here is derived from local logs. */
+export function PartnerPreview({ partnerName }: { partnerName: string }): ReactNode {
+  const { t } = useTranslation(["sharing", "common"]);
+  const syncStore = useSyncStore();
+  const { query, isOutdated, sharedDay } = useSharedToday();
+  const { data, refetch } = query;
+  const hasUnsyncedEdits = useSyncState(
+    (state) => state.pendingEditCount > 0 && state.connectionStatus !== "online",
+  );
+
+  usePolling(useRefreshLinkData());
+  useEffect(
+    () =>
+      syncStore.state.subscribe((state, previousState) => {
+        if (previousState.isSyncing && !state.isSyncing) void refetch();
+      }),
+    [syncStore, refetch],
+  );
+
+  return (
+    <View className="gap-2 rounded-sheet bg-accentSoft p-2">
+      <View className="flex-row items-center gap-1.5 px-3 pt-2 pb-0.5">
+        <Icon icon={Eye} size={16} color="accent" />
+        <Text
+          role="heading"
+          variant="secondary"
+          weight="semibold"
+          color="accent"
+          className="shrink"
+        >
+          {t("preview.title", { name: partnerName })}
+        </Text>
+      </View>
+      {query.isPending && (
+        <Skeleton>
+          <SharedDaySkeleton />
+        </Skeleton>
+      )}
+      {query.isLoadingError && (
+        <Banner
+          icon={CloudAlert}
+          tone="surface"
+          message={t("preview.unavailable")}
+          action={{ label: t("common:actions.retry"), onPress: refetch }}
+        />
+      )}
+      {data && (
+        <>
+          {hasUnsyncedEdits && <Banner icon={Clock} message={t("preview.unsynced")} />}
+          <SharedDayCard
+            sharedDay={data.sharedDay}
+            isOutdated={isOutdated}
+            lastUpdatedAt={query.isError ? data.fetchedAt : undefined}
+          />
+          <SharedPatternAlerts sharedDay={sharedDay} date={data.date} />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSyncStore } from "../../contexts/SyncContext";
+import { useLinkedName } from "../../hooks/useLinkedName";
+import { usePolling } from "../../hooks/usePolling";
+import { Banner } from "../common/Banner";
+
+export function SharingLockedBanner(): ReactNode {
+  const { t } = useTranslation(["sharing", "common"]);
+  const navigation = useNavigation();
+  const name = useLinkedName();
+  // The partner may subscribe or unlink, and no refused request would report it.
+  usePolling(useSyncStore().refreshAccount);
+
+  return (
+    <Banner
+      icon={LockKeyhole}
+      message={name ? t("preview.locked", { name }) : t("invitation.locked")}
+      action={{
+        label: t("common:actions.seePlans"),
+        onPress: () => navigation.navigate("Paywall"),
+      }}
+    />
+  );
+}
