@@ -29,7 +29,7 @@ type StackParams = {
   OnboardingReminders: undefined;
   TrackerTabs: NavigatorScreenParams<TrackerTabParams>;
   DayLog: { date: LocalDate };
-  EditPeriods: { initialDate: LocalDate };
+  EditPeriods: { initialDate: LocalDate; isSuggestedStart?: boolean };
   CycleHistory: undefined;
   CycleSettings: undefined;
   AppointmentSummary: undefined;
