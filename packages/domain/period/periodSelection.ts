@@ -1,5 +1,5 @@
 import { listPeriodDates, type Period } from "../cycle";
-import { addDays, getEarlierDate, type LocalDate, listDates } from "../date";
+import { addDays, countDaysBetween, getEarlierDate, type LocalDate, listDates } from "../date";
 import type { PeriodContext, PeriodPlan } from "./periodTypes";
 import { planPeriods } from "./planPeriods";
 
@@ -69,4 +69,38 @@ export function planPeriodSelection(
     return { ...range, endDate: lastMarkedDate < today ? lastMarkedDate : null };
   });
   return planPeriods(input, editedPeriods, periods);
+}
+
+/** Maps each day that differs from the stored periods to whether it is now selected. */
+export type PeriodEdits = ReadonlyMap<LocalDate, boolean>;
+
+export function diffPeriodSelections(
+  stored: PeriodSelection,
+  edited: PeriodSelection,
+): PeriodEdits {
+  const changedDates = [...stored, ...edited].filter(
+    (date) => stored.has(date) !== edited.has(date),
+  );
+  return new Map(changedDates.map((date) => [date, edited.has(date)]));
+}
+
+export function applyPeriodEdits(stored: PeriodSelection, edits: PeriodEdits): PeriodSelection {
+  return new Set([...stored, ...edits.keys()].filter((date) => edits.get(date) !== false));
+}
+
+export type EditedRange = { kind: "added" | "removed"; startDate: LocalDate; endDate: LocalDate };
+
+/** Returns the runs of consecutive added or removed days, latest first. */
+export function listEditedRanges(edits: PeriodEdits): EditedRange[] {
+  function listRanges(kind: EditedRange["kind"]): EditedRange[] {
+    const dates = [...edits.keys()].filter((date) => edits.get(date) === (kind === "added"));
+    return groupConsecutiveDates(dates).map(({ startDate, lastMarkedDate }) => ({
+      kind,
+      startDate,
+      endDate: lastMarkedDate,
+    }));
+  }
+  return [...listRanges("added"), ...listRanges("removed")].sort((left, right) =>
+    countDaysBetween(left.startDate, right.startDate),
+  );
 }

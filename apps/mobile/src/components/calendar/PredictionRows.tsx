@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { findUpcomingFertileWindow, getCycleStatus } from "@twotide/domain";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
 import Droplet from "lucide-react-native/icons/droplet";
 import Pause from "lucide-react-native/icons/pause";
 import Sprout from "lucide-react-native/icons/sprout";
@@ -7,9 +8,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
+import { useSyncState } from "../../contexts/SyncContext";
 import { useCycleContext } from "../../hooks/useCycleContext";
 import { IconTile } from "../common/IconTile";
 import { ListRow } from "../common/ListRow";
+import { PredictionSheet } from "../period/PredictionSheet";
 
 /** The next period and fertile window, or one row that says why there is no prediction. */
 export function PredictionRows(): ReactNode {
@@ -17,11 +20,21 @@ export function PredictionRows(): ReactNode {
   const { formatDate, formatDateRange } = useLocale();
   const navigation = useNavigation();
   const cycleContext = useCycleContext();
+  const hasCompletedPull = useSyncState((state) => state.hasCompletedPull);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { today } = cycleContext;
   const status = getCycleStatus(cycleContext);
 
   if (!("prediction" in status)) {
+    if (!hasCompletedPull) {
+      return (
+        <ListRow
+          isProminent
+          leading={<IconTile icon={CloudDownload} tone="muted" />}
+          title={t("upcoming.loading")}
+        />
+      );
+    }
     const isPaused = status.kind === "paused";
     return (
       <ListRow
@@ -75,7 +88,7 @@ export function PredictionRows(): ReactNode {
   return (
     <>
       {isFertileWindowFirst ? [fertileRow, periodRow] : [periodRow, fertileRow]}
-      {isSheetOpen && null}
+      {isSheetOpen && <PredictionSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
