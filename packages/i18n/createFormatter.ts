@@ -38,6 +38,7 @@ export type Formatter = {
   formatNumber: (value: number) => string;
   /** `ratio` is from 0 to 1. */
   formatPercent: (ratio: number) => string;
+  formatPrice: (amount: number, currencyCode: string) => string;
 };
 
 export function createFormatter(locale: string, timeZone: string): Formatter {
@@ -68,5 +69,7 @@ export function createFormatter(locale: string, timeZone: string): Formatter {
     formatTime: (instant) => timeFormat.format(new Date(instant)),
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (ratio) => percentFormat.format(ratio),
+    formatPrice: (amount, currency) =>
+      new Intl.NumberFormat(locale, { style: "currency", currency }).format(amount),
   };
 }

@@ -7,6 +7,7 @@ import {
 } from "@twotide/sync";
 
 import { openQueryCache } from "../api/queryCache";
+import { watchNoteEdits } from "../components/notes/notesCache";
 import { ignoreError } from "../utils/ignoreError";
 import type { DeviceStore } from "./deviceStore";
 
@@ -31,12 +32,14 @@ export async function openUserStores(
   }
   mirrorAppearance(syncStore.state.getState());
   const stopMirroring = syncStore.state.subscribe(mirrorAppearance);
+  const stopWatchingNotes = watchNoteEdits({ queryClient, syncStore });
 
   return {
     syncStore,
     queryClient,
     async closeStores() {
       stopMirroring();
+      stopWatchingNotes();
       closeCache();
       await syncStore.closeStore();
     },

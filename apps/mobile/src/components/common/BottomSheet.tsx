@@ -29,7 +29,7 @@ const DISMISS_DISTANCE = 80;
 
 const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, backgroundColor: SCRIM_COLOR },
-  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { flex: 1, justifyContent: "flex-end" },
   panel: { flexShrink: 1 },
 });
 
@@ -69,6 +69,7 @@ function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactNode {
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + 44 }]}
       >

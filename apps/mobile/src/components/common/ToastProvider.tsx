@@ -14,7 +14,12 @@ const UNDO_TOAST_DURATION_MS = 8000;
 /** Clears a tab bar or a footer button. */
 const BOTTOM_OFFSET = 80;
 
-type Toast = { message: string; onUndo?: () => void };
+type Toast = {
+  message: string;
+  onUndo?: () => void;
+  /** Lifts the toast above a floating button. */
+  extraBottomOffset?: number;
+};
 type ShowToast = (toast: Toast) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
@@ -50,7 +55,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
             position: "absolute",
             left: 16,
             right: 16,
-            bottom: insets.bottom + BOTTOM_OFFSET,
+            bottom: insets.bottom + BOTTOM_OFFSET + (toast.extraBottomOffset ?? 0),
           }}
         >
           <View

@@ -9,6 +9,7 @@ import { MainNavigator } from "../../navigation/MainNavigator";
 import { NavigationRoot } from "../../navigation/NavigationRoot";
 import type { UserStores } from "../../session/openUserStores";
 import { AppLockGate } from "../appLock/AppLockGate";
+import { PurchaseDelivery } from "../paywall/PurchaseDelivery";
 import { ReminderScheduler } from "../reminders/ReminderScheduler";
 
 export function SignedInApp({ stores }: { stores: UserStores }): ReactNode {
@@ -20,6 +21,7 @@ export function SignedInApp({ stores }: { stores: UserStores }): ReactNode {
       <QueryClientProvider client={stores.queryClient}>
         <CycleAnalysisProvider>
           <ReminderScheduler />
+          <PurchaseDelivery />
           <AppLockGate>
             <NavigationRoot>
               <MainNavigator />
