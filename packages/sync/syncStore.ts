@@ -3,6 +3,8 @@ import type {
   ApiClient,
   Link,
   LinkCode,
+  PartnerNote,
+  PartnerNoteFields,
   ProfileChanges,
   PurchaseReceipt,
 } from "@twotide/contracts";
@@ -24,6 +26,15 @@ export type DeviceClock = Clock & { getTimeZone: () => string };
 
 export type RejectedEdit = DayLogChange & { id: string };
 
+export type PendingNoteEdit = {
+  id: number;
+  noteId: string;
+  /** `null` for a deletion. */
+  fields: PartnerNoteFields | null;
+  /** True while the server refuses the note because the account has `MAX_PARTNER_NOTE_COUNT`. */
+  isOverLimit: boolean;
+};
+
 /** The server snapshot with the queue applied on top. An unchanged part keeps its identity. */
 export type SyncState = Account & {
   /** The non-empty logs, sorted by ascending date. */
@@ -41,6 +52,8 @@ export type SyncState = Account & {
   pendingHiddenDates: LocalDate[];
   /** The switched-off categories that the server has not confirmed. */
   pendingRestrictions: SharingCategory[];
+  /** In queue order. The store holds no list of partner notes: the caller applies these to its own. */
+  pendingNoteEdits: PendingNoteEdit[];
   rejectedEdits: RejectedEdit[];
   /** The result of the latest request. */
   connectionStatus: "online" | "offline" | "serverError";
@@ -60,6 +73,8 @@ export type LocalActions = {
   updateCycleSettings: (changes: Partial<CycleSettings>) => Promise<void>;
   saveAnniversary: (anniversary: Anniversary) => Promise<void>;
   deleteAnniversary: (id: string) => Promise<void>;
+  savePartnerNote: (note: PartnerNote) => Promise<void>;
+  deletePartnerNote: (id: string) => Promise<void>;
   updateProfile: (changes: ProfileChanges) => Promise<void>;
   disableSharing: (category: SharingCategory) => Promise<void>;
   hideToday: () => Promise<void>;

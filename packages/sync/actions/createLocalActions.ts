@@ -40,6 +40,9 @@ export function createLocalActions(
     },
     saveAnniversary: (anniversary) => submitEdits([{ type: "saveAnniversary", anniversary }]),
     deleteAnniversary: (id) => submitEdits([{ type: "deleteAnniversary", anniversaryId: id }]),
+    savePartnerNote: ({ id, ...fields }) =>
+      submitEdits([{ type: "savePartnerNote", noteId: id, fields }]),
+    deletePartnerNote: (id) => submitEdits([{ type: "deletePartnerNote", noteId: id }]),
     updateProfile: (changes) => submitEdits([{ type: "updateProfile", changes }]),
     disableSharing: (category) => submitEdits([{ type: "disableSharing", category }]),
     hideToday: () => {

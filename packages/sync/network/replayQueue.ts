@@ -1,10 +1,11 @@
 import { hasErrorCode, MAX_BATCH_EDIT_COUNT } from "@twotide/contracts";
 
-import { isLogEdit, isRestriction } from "../queue/queuedEdit";
+import { isLogEdit, isNoteEdit, isRestriction } from "../queue/queuedEdit";
 import { selectBatch } from "../queue/selectBatch";
 import { isRejectionError } from "./apiErrors";
 import { pullDayLogPage } from "./pullChanges";
 import { sendLogBatch } from "./sendLogBatch";
+import { sendNoteEdit } from "./sendNoteEdit";
 import { sendSettingEdit } from "./sendSettingEdit";
 import type { SyncContext } from "./syncContext";
 
@@ -56,7 +57,9 @@ export async function replayQueue(context: SyncContext): Promise<void> {
       needsTimeZone = false;
       return sendTimeZone(context);
     }
-    if (edit) return isLogEdit(edit) ? sendNextLogBatch() : sendSettingEdit(context, edit);
+    if (!edit) return;
+    if (isLogEdit(edit)) return sendNextLogBatch();
+    return isNoteEdit(edit) ? sendNoteEdit(context, edit) : sendSettingEdit(context, edit);
   }
 
   while (needsTimeZone || queue.listSendableEdits().length > 0) {

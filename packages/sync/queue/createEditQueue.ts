@@ -4,6 +4,7 @@ import type { Replica } from "../replica/createReplica";
 import type { LocalData } from "../replica/localData";
 import {
   isLogEdit,
+  isNoteEdit,
   isRestriction,
   type NewEdit,
   type Origin,
@@ -20,7 +21,7 @@ export type EditQueue = {
   /** Throws a ZodError and changes nothing if an edit is invalid, since it could not be read back. */
   addEdits: (newEdits: NewEdit[], otherChanges?: Partial<LocalData>) => Promise<void>;
   removeEdits: (edits: QueuedEdit[], otherChanges?: Partial<LocalData>) => Promise<void>;
-  /** Returns restrictions first, then the other edits in order, without deferred log edits. */
+  /** Returns restrictions first, then the other edits in order. Omits deferred and over-limit edits. */
   listSendableEdits: () => QueuedEdit[];
   /** Defers log edits added from now on, until the returned function is called. */
   startDeferral: () => () => void;
@@ -49,6 +50,10 @@ export function createEditQueue(replica: Replica, clock: Clock): EditQueue {
     return isLogEdit(edit) && edit.id >= (getFirstDeferredId() ?? Number.POSITIVE_INFINITY);
   }
 
+  function isSendable(edit: QueuedEdit): boolean {
+    return isNoteEdit(edit) ? !edit.isOverLimit : !isDeferred(edit);
+  }
+
   return {
     addEdits: (newEdits, otherChanges) => {
       const data = replica.getData();
@@ -67,7 +72,7 @@ export function createEditQueue(replica: Replica, clock: Clock): EditQueue {
       return replica.updateData({ ...otherChanges, queuedEdits });
     },
     listSendableEdits: () => {
-      const edits = replica.getData().queuedEdits.filter((edit) => !isDeferred(edit));
+      const edits = replica.getData().queuedEdits.filter(isSendable);
       return [...edits.filter(isRestriction), ...edits.filter((edit) => !isRestriction(edit))];
     },
     startDeferral: () => {

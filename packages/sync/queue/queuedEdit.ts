@@ -1,4 +1,4 @@
-import { counterSchema, profileChangesSchema } from "@twotide/contracts";
+import { counterSchema, partnerNoteFieldsSchema, profileChangesSchema } from "@twotide/contracts";
 import {
   anniversarySchema,
   cycleSettingsSchema,
@@ -32,6 +32,12 @@ export const queuedLogEditSchema = metadataSchema.extend({
 });
 export type QueuedLogEdit = z.infer<typeof queuedLogEditSchema>;
 
+const noteEditSchema = metadataSchema.extend({
+  noteId: z.uuid(),
+  /** Set after `limit_reached`. A stored edit is never rewritten, so the next launch retries. */
+  isOverLimit: z.boolean().optional(),
+});
+
 export const queuedEditSchema = z.discriminatedUnion("type", [
   queuedLogEditSchema,
   metadataSchema.extend({
@@ -42,6 +48,8 @@ export const queuedEditSchema = z.discriminatedUnion("type", [
   metadataSchema.extend({ type: z.literal("updateProfile"), changes: profileChangesSchema }),
   metadataSchema.extend({ type: z.literal("saveAnniversary"), anniversary: anniversarySchema }),
   metadataSchema.extend({ type: z.literal("deleteAnniversary"), anniversaryId: z.uuid() }),
+  noteEditSchema.extend({ type: z.literal("savePartnerNote"), fields: partnerNoteFieldsSchema }),
+  noteEditSchema.extend({ type: z.literal("deletePartnerNote") }),
   metadataSchema.extend({
     type: z.literal("disableSharing"),
     category: z.enum(SHARING_CATEGORIES),
@@ -53,7 +61,8 @@ export const queuedEditSchema = z.discriminatedUnion("type", [
   }),
 ]);
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
-export type QueuedSettingEdit = Exclude<QueuedEdit, QueuedLogEdit>;
+export type QueuedNoteEdit = Extract<QueuedEdit, { noteId: string }>;
+export type QueuedSettingEdit = Exclude<QueuedEdit, QueuedLogEdit | QueuedNoteEdit>;
 type QueuedRestriction = Extract<QueuedEdit, { type: "disableSharing" | "hideDate" }>;
 
 type OmitMetadata<Edit> = Edit extends unknown
@@ -64,6 +73,10 @@ export type NewLogEdit = OmitMetadata<QueuedLogEdit>;
 
 export function isLogEdit(edit: QueuedEdit): edit is QueuedLogEdit {
   return edit.type === "editDayLog";
+}
+
+export function isNoteEdit(edit: QueuedEdit): edit is QueuedNoteEdit {
+  return edit.type === "savePartnerNote" || edit.type === "deletePartnerNote";
 }
 
 export function isRestriction(edit: QueuedEdit): edit is QueuedRestriction {

@@ -1,7 +1,7 @@
 import type { LocalDate, SharingCategory } from "@twotide/domain";
 
-import { isLogEdit, type QueuedEdit } from "../queue/queuedEdit";
-import type { SyncState } from "../syncStore";
+import { isLogEdit, isNoteEdit, type QueuedEdit, type QueuedNoteEdit } from "../queue/queuedEdit";
+import type { PendingNoteEdit, SyncState } from "../syncStore";
 import { compareAnniversaries, removeAnniversary, upsertAnniversary } from "./anniversaryList";
 import { applyLogEdit, listDayLogs } from "./dayLogsByMonth";
 import type { LocalData } from "./localData";
@@ -17,8 +17,13 @@ function summarizeQueue(
 ): Pick<SyncState, "pendingDates" | "pendingEditCount"> {
   const logEdits = queuedEdits.filter(isLogEdit);
   const pendingDates = sortUniqueDates(logEdits.map(({ date }) => date));
-  const settingEditCount = queuedEdits.length - logEdits.length;
-  return { pendingDates, pendingEditCount: pendingDates.length + settingEditCount };
+  const otherEditCount = queuedEdits.length - logEdits.length;
+  return { pendingDates, pendingEditCount: pendingDates.length + otherEditCount };
+}
+
+function toPendingNoteEdit(edit: QueuedNoteEdit): PendingNoteEdit {
+  const { id, noteId, isOverLimit = false } = edit;
+  return { id, noteId, fields: edit.type === "savePartnerNote" ? edit.fields : null, isOverLimit };
 }
 
 /** Applies the queue on top of the snapshot. */
@@ -70,6 +75,7 @@ export function deriveState(data: LocalData): DerivedState {
     hasCompletedPull: data.cursor.hasCompletedPull,
     pendingHiddenDates: sortUniqueDates(pendingHiddenDates),
     pendingRestrictions: [...pendingRestrictions],
+    pendingNoteEdits: data.queuedEdits.filter(isNoteEdit).map(toPendingNoteEdit),
     rejectedEdits: data.rejectedEdits.map(({ id, date, changedFields }) => ({
       id: String(id),
       date,

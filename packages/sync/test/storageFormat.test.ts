@@ -59,13 +59,17 @@ it("reads the account and settings of format 1", async () => {
 
 it("reads every type of queued edit of format 1", async () => {
   expect(await readFixtureState()).toMatchObject({
-    pendingEditCount: 7,
+    pendingEditCount: 9,
     dayLogs: [{ date: "2026-02-27" }, { date: "2026-03-01" }, { notes: "Queued" }],
     cycleSettings: { typicalPeriodLength: 4 },
     user: { theme: "mint" },
     anniversaries: [{ title: "First date" }, { title: "Wedding" }],
     pendingRestrictions: ["sleep"],
     pendingHiddenDates: ["2026-03-24"],
+    pendingNoteEdits: [
+      { fields: { date: "2026-03-27", text: "Restock ginger tea" } },
+      { noteId: "7d2e4b86-1c5a-4e39-b0f7-6a8c3d9e5f02", fields: null },
+    ],
   });
 });
 
