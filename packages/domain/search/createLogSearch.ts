@@ -77,7 +77,9 @@ export function createLogSearch(labels: SearchLabels): LogSearch {
     }
 
     const results: SearchResult[] = [];
-    for (const dayLog of [...sortedDayLogs].reverse()) {
+    for (let index = sortedDayLogs.length - 1; index >= 0; index--) {
+      const dayLog = sortedDayLogs[index];
+      if (!dayLog) continue;
       const matches = getIndex(dayLog).filter(isMatch);
       if (matches.length === 0) continue;
       if (results.length >= limit) return { results, hasMore: true };

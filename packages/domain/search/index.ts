@@ -1,3 +1,4 @@
 export * from "./createLogSearch";
 export { SEARCH_CATEGORIES, type SearchCategory, type SearchLabels } from "./listSearchEntries";
-export type { MatchRange } from "./matchText";
+export { listSnippetParts } from "./listSnippetParts";
+export { type MatchRange, normalizeText } from "./matchText";

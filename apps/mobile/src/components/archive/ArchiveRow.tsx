@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import { getCyclePosition, MAX_CYCLE_LENGTH, type SearchResult } from "@twotide/domain";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
+import { useLocale } from "../../contexts/LocaleContext";
+import { capitalizeText } from "../../utils/capitalizeText";
+import { CardSegment } from "../common/CardSegment";
+import { DateBadge } from "../common/DateBadge";
+import { MoodFace } from "../common/MoodFace";
+import { SectionLabel } from "../common/SectionLabel";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { DayLogText } from "./DayLogText";
+import { joinLabels } from "./joinLabels";
+import { MatchText } from "./MatchText";
+
+function RowCaption({ text }: { text: string | null }): ReactNode {
+  if (!text) return null;
+  return (
+    <Text variant="caption" weight="medium" color="textMuted">
+      {text}
+    </Text>
+  );
+}
+
+type ArchiveRowProps = SearchResult & { isFirstOfMonth: boolean; isLastOfMonth: boolean };
+
+export const ArchiveRow = memo(function ArchiveRow({
+  dayLog,
+  matches,
+  isFirstOfMonth,
+  isLastOfMonth,
+}: ArchiveRowProps): ReactNode {
+  const { t } = useTranslation("records");
+  const { formatDate } = useLocale();
+  const navigation = useNavigation();
+  const { date, mood } = dayLog;
+  const position = getCyclePosition(useCycleAnalysis().cycles, date);
+  const positionLabel =
+    position && position.cycleDay <= MAX_CYCLE_LENGTH
+      ? t(position.isPeriodDay ? "periodDay" : "cycleDay", { day: position.cycleDay })
+      : null;
+
+  return (
+    <>
+      {isFirstOfMonth && (
+        <View className="py-3">
+          <SectionLabel>{capitalizeText(formatDate(date, "monthWithYear"))}</SectionLabel>
+        </View>
+      )}
+      <CardSegment isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
+        {/* Without a label of its own, the button is announced by the labels and text in it. */}
+        <Touchable
+          className="flex-row gap-3 py-3"
+          onPress={() => navigation.navigate("DayLog", { date })}
+        >
+          <View role="img" aria-label={formatDate(date, "longWithYear")}>
+            <DateBadge date={date} color={position?.isPeriodDay ? "periodText" : "text"} />
+          </View>
+          <View className="flex-1 justify-center gap-2">
+            {matches.length === 0 && (
+              <View>
+                <RowCaption text={positionLabel} />
+                <DayLogText dayLog={dayLog} />
+              </View>
+            )}
+            {matches.map(({ category, entries }, index) => (
+              <View key={category}>
+                <RowCaption
+                  text={joinLabels([
+                    index === 0 ? positionLabel : null,
+                    t(`categories.${category}`),
+                  ])}
+                />
+                <MatchText entries={entries} />
+              </View>
+            ))}
+          </View>
+          {mood && matches.length === 0 && (
+            <View role="img" aria-label={t(`moods.${mood}`)} className="pt-0.5">
+              <MoodFace mood={mood} size={36} />
+            </View>
+          )}
+        </Touchable>
+      </CardSegment>
+    </>
+  );
+});
