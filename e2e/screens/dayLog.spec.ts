@@ -73,7 +73,7 @@ test("day log with a conflict, then a storage failure", async ({ app, createAcco
       throw new Error("Storage is full");
     };
   });
-  await app.pressControl("radio", t("records:moods.good"));
+  await app.pressControl("radio", t("records:moods.anxious"));
   await scrollToText(app, t("common:errors.storage"));
   await app.captureScreen("day-log-not-saved");
 });

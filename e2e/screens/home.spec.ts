@@ -23,14 +23,18 @@ test("home @main", async ({ app, createAccounts, t }) => {
   await app.captureScreen("home-countdown");
 });
 
-test("home sheets", async ({ app, createAccounts, t }) => {
+test("home prediction details", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("couple");
   await app.launchApp(tracker);
   await app.getText(t("home:ring.countdown.overline")).click();
   await app.getText(t("home:prediction.settings")).waitFor();
   await app.captureScreen("home-prediction");
+});
 
-  await app.getControl("button", t("common:actions.close")).click({ position: { x: 20, y: 20 } });
+test("home pattern warning", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("couple");
+  await app.launchApp(tracker);
+  await app.getText(t("home:ring.countdown.overline")).waitFor();
   await app.captureScreen("home-rows", { isFullHeight: true });
   await app.page.getByText(t("records:symptoms.headache")).last().click();
   await app.getText(t("common:disclaimer")).waitFor();

@@ -1,5 +1,5 @@
 import type { LocalDate } from "@twotide/domain";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { useDeviceSetting } from "../../contexts/SessionContext";
 import { CravingsSection } from "./CravingsSection";
@@ -18,9 +18,15 @@ import { useDayLogEditor } from "./useDayLogEditor";
 export function DayLogForm({ date }: { date: LocalDate }): ReactNode {
   const editor = useDayLogEditor(date);
   const areHeartsShown = useDeviceSetting("areHeartsShown");
+  // A section with a conflict leads the form, and stays there once the conflict is resolved.
+  const [initialConflicts] = useState(editor.dayLog.conflictingNotes);
+  const areNotesFirst = initialConflicts.some(({ field }) => field === "notes");
+  const isGynecologyFirst = initialConflicts.some(({ field }) => field === "gynNotes");
 
   return (
     <>
+      {areNotesFirst && <NotesSection editor={editor} />}
+      {isGynecologyFirst && <GynecologySection editor={editor} />}
       <PeriodSection editor={editor} />
       <MoodSection editor={editor} />
       <SymptomsSection editor={editor} />
@@ -28,8 +34,8 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactNode {
       <CravingsSection editor={editor} />
       <ExerciseSection editor={editor} />
       <OvulationTestSection editor={editor} />
-      <GynecologySection editor={editor} />
-      <NotesSection editor={editor} />
+      {!isGynecologyFirst && <GynecologySection editor={editor} />}
+      {!areNotesFirst && <NotesSection editor={editor} />}
       {areHeartsShown && <IntimateDayCard date={date} />}
     </>
   );

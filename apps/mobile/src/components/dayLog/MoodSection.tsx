@@ -1,8 +1,8 @@
 import { MOODS } from "@twotide/domain";
-import Smile from "lucide-react-native/icons/face-slightly-smiling";
+import FaceSlightlySmiling from "lucide-react-native/icons/face-slightly-smiling";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { MoodFace } from "../common/MoodFace";
 import { Text } from "../common/Text";
@@ -10,12 +10,22 @@ import { Touchable } from "../common/Touchable";
 import { LogSection } from "./LogSection";
 import type { SectionProps } from "./useDayLogEditor";
 
+const FOUR_COLUMN_MIN_WIDTH = 350;
+const FOUR_COLUMN_MAX_FONT_SCALE = 1.3;
+
 export function MoodSection({ editor }: SectionProps): ReactNode {
   const { t } = useTranslation("records");
   const { dayLog, saveFields } = editor;
+  const { width, fontScale } = useWindowDimensions();
+  const hasFourColumns = width >= FOUR_COLUMN_MIN_WIDTH && fontScale <= FOUR_COLUMN_MAX_FONT_SCALE;
 
   return (
-    <LogSection icon={Smile} title={t("categories.mood")} sharingCategory="mood" date={dayLog.date}>
+    <LogSection
+      icon={FaceSlightlySmiling}
+      title={t("categories.mood")}
+      sharingCategory="mood"
+      date={dayLog.date}
+    >
       <View
         role="radiogroup"
         aria-label={t("categories.mood")}
@@ -29,7 +39,7 @@ export function MoodSection({ editor }: SectionProps): ReactNode {
               role="radio"
               aria-label={t(`moods.${mood}`)}
               aria-checked={isSelected}
-              className="min-w-[23%] max-w-full grow items-center gap-1 px-0.5"
+              className={`items-center gap-1 ${hasFourColumns ? "w-1/4" : "w-1/2"}`}
               onPress={() => saveFields({ mood: isSelected ? null : mood })}
             >
               <MoodFace mood={mood} size={52} tone={isSelected ? "accent" : undefined} />
@@ -37,7 +47,8 @@ export function MoodSection({ editor }: SectionProps): ReactNode {
                 variant="caption"
                 weight={isSelected ? "semibold" : "medium"}
                 color={isSelected ? "accent" : "textMuted"}
-                className="text-center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {t(`moods.${mood}`)}
               </Text>

@@ -53,7 +53,9 @@ export function SleepSection({ editor }: SectionProps): ReactNode {
           )}
         </Stepper>
         <View className="min-h-11 flex-row items-center justify-between gap-2">
-          <ControlLabel>{t("sleep.quality")}</ControlLabel>
+          <View className="shrink py-2">
+            <ControlLabel>{t("sleep.quality")}</ControlLabel>
+          </View>
           {(sleepHours !== null || sleepQuality !== null) && (
             <Touchable
               aria-label={t("sleep.clearLabel")}

@@ -47,7 +47,7 @@ function SeverityControl({ symptomId, severity, onSelect }: SeverityControlProps
   );
 }
 
-/** Each group keeps its own severity control open, so a tap never moves the chips below it. */
+/** Each group has its own severity control, since closing one above would move the tapped chip. */
 function SymptomChips({ editor, group }: SectionProps & { group: SymptomGroup }): ReactNode {
   const { t } = useTranslation("records");
   const { symptoms } = editor.dayLog;

@@ -10,6 +10,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSyncStore } from "../../contexts/SyncContext";
+import { useAppStateListener } from "../../hooks/useAppStateListener";
 import { getCravingLabel } from "../../utils/recordLabels";
 import { useShowToast } from "../common/ToastProvider";
 import type { DayLogEditor } from "./useDayLogEditor";
@@ -87,6 +88,9 @@ export function useCravings(editor: DayLogEditor): Cravings {
     else if (otherCravings.length >= MAX_CRAVING_COUNT) showLimitToast();
     else editor.saveFields({ cravings: [...otherCravings, craving] });
   }
+
+  // Another device can change the list after the upload, which outdates `cravingsBeforeTyping`.
+  useAppStateListener("background", closeField);
 
   return { options, isFieldOpen, toggleCraving, openField, typeCraving, closeField };
 }

@@ -14,22 +14,25 @@ export function CycleCard({ status }: { status: HomeStatus }): ReactNode {
 
   return (
     <Card className="gap-1.5">
-      {"prediction" in status && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <Tag
-            tone={status.kind === "period" ? "periodSoft" : "accentSoft"}
-            label={t("dayAndPhase", {
-              day: status.cycleDay,
-              phase: t(`records:phases.${status.phase}`),
-            })}
-          />
-          <Text variant="secondary" weight="medium" color="textMuted" className="max-w-full">
-            {t(status.prediction.assumedReason ? "assumedLength" : "averageLength", {
-              length: status.prediction.avgCycle,
-            })}
-          </Text>
-        </View>
-      )}
+      {/* The empty row keeps its height, so the first Start does not move the buttons. */}
+      <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        {"prediction" in status && (
+          <>
+            <Tag
+              tone={status.kind === "period" ? "periodSoft" : "accentSoft"}
+              label={t("dayAndPhase", {
+                day: status.cycleDay,
+                phase: t(`records:phases.${status.phase}`),
+              })}
+            />
+            <Text variant="secondary" weight="medium" color="textMuted" className="max-w-full">
+              {t(status.prediction.assumedReason ? "assumedLength" : "averageLength", {
+                length: status.prediction.avgCycle,
+              })}
+            </Text>
+          </>
+        )}
+      </View>
       <View className="-mx-2 items-center">
         <CycleOverview status={status} />
       </View>

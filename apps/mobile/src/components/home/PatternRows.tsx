@@ -41,7 +41,7 @@ function PatternRow({ alert }: { alert: PatternAlert }): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <PatternSheet title={getTitle()} alert={alert} onClose={() => setIsSheetOpen(false)} />
+        <PatternSheet title={getTitle()} pattern={alert} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

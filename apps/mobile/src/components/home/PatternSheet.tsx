@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { LocalDate, PatternAlert } from "@twotide/domain";
+import type { LocalDate, Pattern } from "@twotide/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,10 +11,10 @@ import { RowList } from "../common/RowGroup";
 import { SeverityBars } from "../common/SeverityBars";
 import { Text } from "../common/Text";
 
-type PatternSheetProps = { title: string; alert: PatternAlert; onClose: () => void };
+type PatternSheetProps = { title: string; pattern: Pattern; onClose: () => void };
 
-/** Lists the records behind `alert`, latest first. */
-export function PatternSheet({ title, alert, onClose }: PatternSheetProps): ReactNode {
+/** Lists the records behind `pattern`, latest first. */
+export function PatternSheet({ title, pattern, onClose }: PatternSheetProps): ReactNode {
   const { t } = useTranslation(["home", "records", "common"]);
   const { formatDate } = useLocale();
   const navigation = useNavigation();
@@ -26,9 +26,11 @@ export function PatternSheet({ title, alert, onClose }: PatternSheetProps): Reac
 
   return (
     <BottomSheet title={title} onClose={onClose}>
-      <Text color="textMuted">{t("pattern.explanation", { cycleCount: alert.cyclesMatched })}</Text>
+      <Text color="textMuted">
+        {t("pattern.explanation", { cycleCount: pattern.cyclesMatched })}
+      </Text>
       <RowList>
-        {[...alert.records].reverse().map(({ date, cycleDay, severity }) => (
+        {[...pattern.records].reverse().map(({ date, cycleDay, severity }) => (
           <ListRow
             key={date}
             title={capitalizeText(formatDate(date, "shortWithWeekday"))}

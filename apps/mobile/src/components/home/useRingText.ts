@@ -40,8 +40,9 @@ export function useRingText(status: HomeStatus): RingText {
     case "stale":
       return {
         overline: t("ring.stale.overline"),
-        headline: formatDate(status.cycle.startDate, "short"),
+        headline: t("ring.stale.headline", { dayCount: status.cycleDay - 1 }),
         caption: t("ring.stale.caption"),
+        isPhrase: true,
       };
     case "period":
       return {

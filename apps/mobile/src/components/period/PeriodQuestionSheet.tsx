@@ -1,11 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { useLocale } from "../../contexts/LocaleContext";
-import { BottomSheet } from "../common/BottomSheet";
-import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
-import { Text } from "../common/Text";
+import { SameOrNewPeriodSheet } from "../common/SameOrNewPeriodSheet";
 import { StartDateSheet } from "./StartDateSheet";
 import type { PeriodActions } from "./usePeriodActions";
 
@@ -15,8 +10,6 @@ export function PeriodQuestionSheet({
 }: {
   periodActions: PeriodActions;
 }): ReactNode {
-  const { t } = useTranslation("home");
-  const { formatDate } = useLocale();
   const { question, logPeriod, saveChanges, dismissQuestion } = periodActions;
 
   if (!question) return null;
@@ -35,21 +28,11 @@ export function PeriodQuestionSheet({
   const { action, nearbyStartDate, newPeriodChanges, samePeriodChanges } = question;
   const samePeriodAction = action === "start" ? "ongoing" : action;
   return (
-    <BottomSheet title={t("period.sameOrNew.title")} onClose={dismissQuestion}>
-      <Text color="textMuted">
-        {t("period.sameOrNew.description", { date: formatDate(nearbyStartDate, "long") })}
-      </Text>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("period.sameOrNew.new")}
-          onPress={() => saveChanges(newPeriodChanges, action)}
-        />
-        <Button
-          label={t("period.sameOrNew.same")}
-          onPress={() => saveChanges(samePeriodChanges, samePeriodAction)}
-        />
-      </ButtonRow>
-    </BottomSheet>
+    <SameOrNewPeriodSheet
+      nearbyStartDate={nearbyStartDate}
+      onSamePeriod={() => saveChanges(samePeriodChanges, samePeriodAction)}
+      onNewPeriod={() => saveChanges(newPeriodChanges, action)}
+      onClose={dismissQuestion}
+    />
   );
 }

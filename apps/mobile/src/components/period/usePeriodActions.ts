@@ -1,6 +1,5 @@
 import {
   type DayLogChange,
-  invertChanges,
   type LocalDate,
   type PeriodFlag,
   type PeriodPlan,
@@ -11,8 +10,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
-import { useServices } from "../../contexts/ServicesContext";
-import { useSyncState, useSyncStore } from "../../contexts/SyncContext";
+import { useSyncState } from "../../contexts/SyncContext";
+import { useSaveLogChanges } from "../../hooks/useSaveLogChanges";
 import { useShowToast } from "../common/ToastProvider";
 
 type PeriodQuestion = Extract<PeriodPlan, { kind: "askSameOrNew" | "askStartDate" }> & {
@@ -32,8 +31,7 @@ export type PeriodActions = {
 /** Stores a period tap with an Undo toast, or holds the question that it raises. */
 export function usePeriodActions(): PeriodActions {
   const { t } = useTranslation("home");
-  const { device } = useServices();
-  const syncStore = useSyncStore();
+  const saveLogChanges = useSaveLogChanges();
   const showToast = useShowToast();
   const sortedDayLogs = useSyncState((state) => state.dayLogs);
   const analysis = useCycleAnalysis();
@@ -41,17 +39,8 @@ export function usePeriodActions(): PeriodActions {
 
   function saveChanges(changes: DayLogChange[], action: PeriodFlag): void {
     setQuestion(null);
-    if (changes.length === 0) {
-      showToast({ message: t("period.alreadyLogged") });
-      return;
-    }
-    const undoChanges = invertChanges(sortedDayLogs, changes);
-    void syncStore.editDayLogs(changes);
-    device.playHaptic();
-    showToast({
-      message: t(`period.saved.${action}`),
-      onUndo: () => void syncStore.editDayLogs(undoChanges),
-    });
+    if (changes.length === 0) showToast({ message: t("period.alreadyLogged") });
+    else saveLogChanges(changes, t(`period.saved.${action}`));
   }
 
   function executePlan(plan: PeriodPlan, action: PeriodFlag): void {

@@ -28,11 +28,7 @@ function PatternRow({ pattern, avgPeriod }: { pattern: Pattern; avgPeriod: numbe
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <PatternSheet
-          title={title}
-          alert={{ ...pattern, expectedDate: null }}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <PatternSheet title={title} pattern={pattern} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

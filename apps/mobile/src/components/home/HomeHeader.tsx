@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useToday } from "../../contexts/ClockContext";
+import { useLocale } from "../../contexts/LocaleContext";
+import { useSyncState } from "../../contexts/SyncContext";
+import { capitalizeText } from "../../utils/capitalizeText";
+import { OfflineTag } from "../common/OfflineTag";
+import { SettingsButton } from "../common/SettingsButton";
+import { TabHeader } from "../common/TabHeader";
+import { HideTodayButton } from "../sharing/HideTodayButton";
+
+export function HomeHeader(): ReactNode {
+  const { t } = useTranslation("home");
+  const { formatDate } = useLocale();
+  const today = useToday();
+  const name = useSyncState((state) => state.user.displayName);
+  const isOffline = useSyncState((state) => state.connectionStatus === "offline");
+  const isLinked = useSyncState((state) => state.link !== null);
+
+  // Beside Hide today, an OfflineTag would wrap the header and move the period buttons.
+  const overline =
+    isOffline && isLinked
+      ? t("offlineDate", { date: formatDate(today, "shortWithWeekday") })
+      : formatDate(today, "longWithWeekday");
+
+  return (
+    <TabHeader overline={capitalizeText(overline)} title={t("greeting", { name })}>
+      {isOffline && !isLinked && <OfflineTag />}
+      <HideTodayButton />
+      <SettingsButton />
+    </TabHeader>
+  );
+}
