@@ -21,7 +21,7 @@ function toStoreStatus(subscription: FakeSubscription | null): StoreStatus {
   const { id, plan, status } = subscription;
   if (status === "pending") return { status };
   return {
-    status: "purchased",
+    status: status === "expired" ? "expired" : "purchased",
     receipt: { store: "appStore", receipt: `dev:${plan}:${status}:${id}` },
   };
 }

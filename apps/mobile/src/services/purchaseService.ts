@@ -11,9 +11,11 @@ export type StorePlan = {
   trialDayCount: number;
 };
 
-/** `purchased` includes an expired subscription: only the server reads a receipt. */
+/** The store's view of a subscription. Only the server grants access, from `receipt`. */
 export type StoreStatus =
-  { status: "none" } | { status: "pending" } | { status: "purchased"; receipt: PurchaseReceipt };
+  | { status: "none" }
+  | { status: "pending" }
+  | { status: "purchased" | "expired"; receipt: PurchaseReceipt };
 
 /** The app store's billing. Each method rejects when the store is unreachable. */
 export type PurchaseService = {

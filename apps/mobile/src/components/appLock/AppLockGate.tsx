@@ -1,5 +1,29 @@
 import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { LockScreen } from "./LockScreen";
+import { useAppLock } from "./useAppLock";
+
+// `display: none` would drop the native views, with their scroll offsets and typed text.
+const styles = StyleSheet.create({
+  unlocked: { flex: 1 },
+  locked: { flex: 1, opacity: 0, pointerEvents: "none" },
+});
+
+/** Keeps `children` mounted while locked, hidden from sight, touch and screen readers. */
 export function AppLockGate({ children }: PropsWithChildren): ReactNode {
-  return children; // STUB
+  const { isLocked, requestUnlock } = useAppLock();
+
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={isLocked ? styles.locked : styles.unlocked}
+      >
+        {children}
+      </View>
+      {isLocked && <LockScreen onUnlock={requestUnlock} />}
+    </>
+  );
 }

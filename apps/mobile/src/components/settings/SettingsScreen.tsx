@@ -15,6 +15,7 @@ import { HeartsRow } from "./HeartsRow";
 import { RecordRows, SyncRow } from "./RecordRows";
 import { SignOutRows } from "./SignOutRows";
 import { ThemeCard } from "./ThemeCard";
+import { UnlinkRow } from "./UnlinkRow";
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(["settings", "common"]);
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactNode {
         <SignOutRows />
       </RowGroup>
       <RowGroup>
+        {!isTracker && <UnlinkRow />}
         <DeletionRows />
       </RowGroup>
 

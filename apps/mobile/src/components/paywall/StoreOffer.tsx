@@ -1,0 +1,51 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { PurchaseService } from "../../services/purchaseService";
+import { ErrorText } from "../common/ErrorText";
+import { Skeleton, SkeletonBlock } from "../common/Skeleton";
+import { FooterLink, OfferFooter } from "./OfferFooter";
+import { PlanPicker } from "./PlanPicker";
+import { StoreUnreachableCard } from "./StoreNoticeCards";
+import { useStoreActions } from "./useStoreActions";
+
+export function StoreOffer({ purchases }: { purchases: PurchaseService }): ReactNode {
+  const { t } = useTranslation("paywall");
+  const plansQuery = useQuery({ queryKey: ["storePlans"], queryFn: purchases.getPlans });
+  const { purchase, restore, errorMessage } = useStoreActions(purchases);
+
+  return (
+    <>
+      <View className="grow gap-3">
+        <ErrorText message={errorMessage} />
+        {plansQuery.isPending && (
+          <Skeleton>
+            <SkeletonBlock className="h-[74px] rounded-card" />
+            <SkeletonBlock className="h-[74px] rounded-card" />
+          </Skeleton>
+        )}
+        {plansQuery.isError && (
+          <StoreUnreachableCard isRetrying={plansQuery.isFetching} onRetry={plansQuery.refetch} />
+        )}
+        {plansQuery.isSuccess && (
+          <PlanPicker
+            storePlans={plansQuery.data}
+            isPurchasing={purchase.isPending}
+            isDisabled={restore.isPending}
+            onPurchase={purchase.runAction}
+          />
+        )}
+      </View>
+      <OfferFooter>
+        <FooterLink
+          label={t("restore.action")}
+          isLoading={restore.isPending}
+          isDisabled={purchase.isPending}
+          onPress={restore.runAction}
+        />
+      </OfferFooter>
+    </>
+  );
+}
