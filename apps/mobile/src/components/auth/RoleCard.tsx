@@ -1,0 +1,34 @@
+import type { Role } from "@twotide/domain";
+import Droplet from "lucide-react-native/icons/droplet";
+import HandHeart from "lucide-react-native/icons/hand-heart";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { OptionCard, RadioMark } from "../common/OptionCard";
+import { Text } from "../common/Text";
+import { TideIllustration } from "../common/TideIllustration";
+
+const ICON_BY_ROLE = { tracker: Droplet, partner: HandHeart };
+
+type RoleCardProps = { role: Role; isSelected: boolean; onPress: () => void };
+
+export function RoleCard({ role, isSelected, onPress }: RoleCardProps): ReactNode {
+  const { t } = useTranslation("auth");
+  const title = t(`account.roles.${role}.title`);
+
+  return (
+    <OptionCard label={title} isSelected={isSelected} onPress={onPress}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-3.5">
+        <TideIllustration icon={ICON_BY_ROLE[role]} size={72} />
+        <View className="shrink grow basis-40 gap-0.5">
+          <Text variant="section">{title}</Text>
+          <Text variant="secondary" color="textMuted">
+            {t(`account.roles.${role}.description`)}
+          </Text>
+        </View>
+      </View>
+      <RadioMark isSelected={isSelected} />
+    </OptionCard>
+  );
+}
