@@ -35,6 +35,11 @@ export async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
+/** Much quicker than `pressControl` on a screen with many controls. */
+export async function pressLabel(label) {
+  await fireEventAsync.press(await screen.findByLabelText(label));
+}
+
 export function pressButton(name) {
   return pressControl("button", name);
 }

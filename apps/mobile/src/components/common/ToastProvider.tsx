@@ -59,10 +59,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
           }}
         >
           <View
-            className="min-h-[52px] flex-row items-center rounded-field bg-today"
+            className="min-h-[52px] flex-row flex-wrap content-center items-center justify-end rounded-field bg-today"
             style={FLOATING_SHADOW}
           >
-            <Text weight="medium" color="onToday" className="flex-1 px-4 py-3">
+            <Text weight="medium" color="onToday" className="shrink grow basis-48 px-4 py-3">
               {toast.message}
             </Text>
             {toast.onUndo && (
