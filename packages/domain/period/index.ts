@@ -2,4 +2,5 @@ export * from "./periodButtons";
 export * from "./periodSelection";
 export * from "./periodTypes";
 export * from "./planPeriodAction";
+export { isNearbyStart } from "./planPeriods";
 export * from "./unloggedPeriod";

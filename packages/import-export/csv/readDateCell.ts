@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from "@twotide/domain";
+import { addDays, type LocalDate, normalizeText } from "@twotide/domain";
 import dayjs from "dayjs";
 import english from "dayjs/locale/en.js";
 import spanish from "dayjs/locale/es.js";
@@ -7,15 +7,12 @@ import utc from "dayjs/plugin/utc.js";
 
 import { isLocalDate } from "../parse/importEntry";
 import type { DateOrder } from "../parse/parseResult";
-import { foldText } from "../parse/vocabulary";
 
 dayjs.extend(utc);
 dayjs.extend(customParseFormat);
 
-export type FieldOrder = DateOrder | "yearFirst";
-
 /** The date under each field order, or `undefined` when that order gives no valid date. */
-export type DateReadings = Partial<Record<FieldOrder, LocalDate>>;
+export type DateReadings = Partial<Record<DateOrder, LocalDate>>;
 
 const SERIAL_NUMBER_EPOCH = "1899-12-30";
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
@@ -29,8 +26,8 @@ const MAX_DATE_LENGTH = 100;
 const MIN_ABBREVIATION_LENGTH = 3;
 
 const LOCALES = [english, spanish];
-const MONTH_NAMES = LOCALES.flatMap((locale) => locale.months ?? []).map(foldText);
-const WEEKDAY_NAMES = LOCALES.flatMap((locale) => locale.weekdays ?? []).map(foldText);
+const MONTH_NAMES = LOCALES.flatMap((locale) => locale.months ?? []).map(normalizeText);
+const WEEKDAY_NAMES = LOCALES.flatMap((locale) => locale.weekdays ?? []).map(normalizeText);
 
 function findNameIndex(names: string[], word: string): number {
   if (word.length < MIN_ABBREVIATION_LENGTH) return -1;
@@ -74,7 +71,7 @@ export function readDateCell(text: string): DateReadings {
     return createCertainReadings(addDays(SERIAL_NUMBER_EPOCH, Number.parseInt(text, 10)));
   }
 
-  const dateText = foldText(text)
+  const dateText = normalizeText(text)
     .replace(CJK_WEEKDAY, " ")
     .replace(TIME_SUFFIX, "")
     .trim()

@@ -1,4 +1,6 @@
-import { createTermLookup, foldText } from "../parse/vocabulary";
+import { normalizeText } from "@twotide/domain";
+
+import { createTermLookup } from "../parse/vocabulary";
 
 /** A hint such as "(dd/mm/yyyy)". */
 const HEADER_HINT = /\(.*\)|\[.*\]/g;
@@ -30,7 +32,7 @@ const findColumn = createTermLookup([
 ]);
 
 function removeHint(header: string): string {
-  return foldText(header).replace(HEADER_HINT, "").replaceAll("_", " ").trim();
+  return normalizeText(header).replace(HEADER_HINT, "").replaceAll("_", " ").trim();
 }
 
 export function identifyDayColumn(header: string): string | undefined {

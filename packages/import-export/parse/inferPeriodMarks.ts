@@ -4,12 +4,11 @@ import {
   countDaysBetween,
   createEmptyDayLog,
   type DayLog,
+  isNearbyStart,
   isPeriodOpen,
   type LocalDate,
   type PeriodFlag,
 } from "@twotide/domain";
-
-export const NEARBY_START_DAY_COUNT = 10;
 
 type BleedingRun = { firstLog: DayLog; lastLog: DayLog };
 
@@ -23,9 +22,7 @@ function isRunOpen({ firstLog, lastLog }: BleedingRun, date: LocalDate): boolean
 function belongsToRun(run: BleedingRun, { date, periodFlag }: DayLog): boolean {
   // An explicit start holds, unless its range overlaps or touches the previous one.
   if (periodFlag === "start") return countDaysBetween(run.lastLog.date, date) === 1;
-  return (
-    countDaysBetween(run.firstLog.date, date) <= NEARBY_START_DAY_COUNT || isRunOpen(run, date)
-  );
+  return isNearbyStart(run.firstLog.date, date) || isRunOpen(run, date);
 }
 
 function hasEnded(run: BleedingRun, today: LocalDate): boolean {

@@ -4,7 +4,7 @@ import type { SkippedEntry } from "./skippedEntry";
 
 export type ImportSource = "flo" | "clue" | "drip" | "spreadsheet" | "twotide";
 
-export type DateOrder = "dayFirst" | "monthFirst";
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
 
 export type ParsedFile = {
   status: "parsed";
@@ -17,13 +17,12 @@ export type ParsedFile = {
   cycleSettings?: CycleSettings;
 };
 
-/** `value` on `line` reads as either `dayFirstDate` or `monthFirstDate`. */
+/** `value` on `line` has two or three `readings`. */
 export type DateOrderQuestion = {
   status: "needsDateOrder";
   line: number;
   value: string;
-  dayFirstDate: LocalDate;
-  monthFirstDate: LocalDate;
+  readings: { order: DateOrder; date: LocalDate }[];
 };
 
 export type RefusalCause =

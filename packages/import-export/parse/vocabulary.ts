@@ -1,18 +1,11 @@
+import { normalizeText } from "@twotide/domain";
+
 import type { EntryContent } from "./importEntry";
 import type { SkipReason } from "./skippedEntry";
 
-/** Lowercases, and removes Latin accents and full-width forms. */
-export function foldText(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .normalize("NFC")
-    .toLowerCase();
-}
-
 /** Makes "Very heavy", "very_heavy" and "VeryHeavy" equal. */
 function normalizeTerm(text: string): string {
-  return foldText(text).replace(/[\s\p{P}]/gu, "");
+  return normalizeText(text).replace(/[\s\p{P}]/gu, "");
 }
 
 /** `termsByKey` lists each key's space-separated terms. The lookup ignores case and punctuation. */
@@ -28,7 +21,7 @@ export function createTermLookup<Key extends string>(
 
 /** Accepts a decimal comma and full-width digits. Returns NaN for other non-blank text. */
 export function parseNumber(text: string): number {
-  return Number(foldText(text).replace(",", "."));
+  return Number(normalizeText(text).replace(",", "."));
 }
 
 export function readNote(text: string): EntryContent {

@@ -1,6 +1,10 @@
-import { countDaysBetween, type LocalDate, type Period } from "@twotide/domain";
-
-import { NEARBY_START_DAY_COUNT } from "../parse/inferPeriodMarks";
+import {
+  getEarlierDate,
+  getLaterDate,
+  isNearbyStart,
+  type LocalDate,
+  type Period,
+} from "@twotide/domain";
 
 type PeriodMatch = { importedPeriod: Period; storedPeriods: Period[] };
 
@@ -20,7 +24,10 @@ function hasOverlap(left: Period, right: Period): boolean {
 }
 
 function hasNearbyStart(left: Period, right: Period): boolean {
-  return Math.abs(countDaysBetween(left.startDate, right.startDate)) <= NEARBY_START_DAY_COUNT;
+  return isNearbyStart(
+    getEarlierDate(left.startDate, right.startDate),
+    getLaterDate(left.startDate, right.startDate),
+  );
 }
 
 function isExtendedBy(period: Period, longerPeriod: Period): boolean {

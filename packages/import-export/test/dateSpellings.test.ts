@@ -44,8 +44,10 @@ it("asks for the order when no date proves it", () => {
     status: "needsDateOrder",
     line: 3,
     value: "04/05/2026",
-    dayFirstDate: "2026-05-04",
-    monthFirstDate: "2026-04-05",
+    readings: [
+      { order: "dayFirst", date: "2026-05-04" },
+      { order: "monthFirst", date: "2026-04-05" },
+    ],
   });
 });
 
@@ -65,9 +67,33 @@ it("applies the order that one date proves to the whole file", () => {
 });
 
 it("reads two-digit years in first position", () => {
-  expect(readDates(["26.03.01", "26.03.29"])).toEqual(["2026-03-01", "2026-03-29"]);
+  expect(readDates(["26.03.01", "26.03.29", "26.04.26"])).toEqual([
+    "2026-03-01",
+    "2026-03-29",
+    "2026-04-26",
+  ]);
+});
+
+it.each([[["24.06.01"]], [["15/03/20", "15/04/24"]]])("asks where the year is in %j", (values) => {
+  const { readings } = parseStarts(values);
+
+  expect(readings.map(({ order }) => order)).toEqual(["dayFirst", "yearFirst"]);
+});
+
+it("offers all three orders for a date that reads three ways", () => {
+  const { readings } = parseStarts(["11.06.01"]);
+
+  expect(readings.map(({ date }) => date)).toEqual(["2001-06-11", "2001-11-06", "2011-06-01"]);
+});
+
+it("applies the answer yearFirst", () => {
+  expect(readDates(["24.06.01"], "yearFirst")).toEqual(["2024-06-01"]);
 });
 
 it("keeps the year last when only a mistyped date would read with the year first", () => {
-  expect(readDates(["15/02/24", "15/03/24", "31/04/24"])).toEqual(["2024-02-15", "2024-03-15"]);
+  expect(readDates(["18/01/24", "15/02/24", "15/03/24", "31/04/24"])).toEqual([
+    "2024-01-18",
+    "2024-02-15",
+    "2024-03-15",
+  ]);
 });
