@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
 import { useLocale } from "../../contexts/LocaleContext";
 import { capitalizeText } from "../../utils/capitalizeText";
+import { joinLabels } from "../../utils/joinLabels";
 import { CardSegment } from "../common/CardSegment";
 import { DateBadge } from "../common/DateBadge";
 import { MoodFace } from "../common/MoodFace";
@@ -14,7 +15,6 @@ import { SectionLabel } from "../common/SectionLabel";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { DayLogText } from "./DayLogText";
-import { joinLabels } from "./joinLabels";
 import { MatchText } from "./MatchText";
 
 function RowCaption({ text }: { text: string | null }): ReactNode {

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
+import { joinLabels } from "../../utils/joinLabels";
 import { getCravingLabel } from "../../utils/recordLabels";
 import { Text } from "../common/Text";
-import { joinLabels } from "./joinLabels";
 
 /** A day's entries on one run of text, with its notes below. */
 export function DayLogText({ dayLog }: { dayLog: DayLog }): ReactNode {

@@ -1,7 +1,36 @@
 import type { ReactNode } from "react";
 
-import { Text } from "../common/Text";
+import { useSyncOnMount } from "../../hooks/useSyncOnMount";
+import { DateOrderStep } from "./DateOrderStep";
+import { DoneStep } from "./DoneStep";
+import { PreviewStep } from "./PreviewStep";
+import { ProgressStep } from "./ProgressStep";
+import { SelectFileStep } from "./SelectFileStep";
+import { useImportFile } from "./useImportFile";
+import { useImportWrite } from "./useImportWrite";
 
 export function ImportScreen(): ReactNode {
-  return <Text>STUB ImportScreen</Text>;
+  useSyncOnMount();
+  const { parseResult, fileSelection, selectDateOrder, clearFile } = useImportFile();
+  const { writePlan, isWriting, progress, isDone, hasFailed } = useImportWrite();
+
+  if (isDone) return <DoneStep />;
+  if (isWriting) return <ProgressStep progress={progress} />;
+  if (parseResult?.status === "parsed") {
+    return (
+      <PreviewStep
+        parsedFile={parseResult}
+        hasWriteFailed={hasFailed}
+        onConfirm={writePlan}
+        onClearFile={clearFile}
+      />
+    );
+  }
+  if (parseResult?.status === "needsDateOrder") {
+    return <DateOrderStep question={parseResult} onSelect={selectDateOrder} />;
+  }
+  // The key scrolls a new refusal into view.
+  return (
+    <SelectFileStep key={parseResult?.cause} refusal={parseResult} fileSelection={fileSelection} />
+  );
 }
