@@ -43,7 +43,8 @@ test("calendar months and days", async ({ app, createAccounts, locale, t }) => {
 
   await getDay(app, locale, "2027-03-26").click();
   await app.captureScreen("calendar-future-day");
-  await app.getControl("button", t("common:actions.close")).click({ position: { x: 8, y: 8 } });
+  await app.pressButton(t("calendar:anniversary.add"));
+  await app.pressButton(t("common:actions.cancel"));
 
   await app.pressButton(
     t("calendar:chooseMonth", { month: formatDate("2027-03-01", "monthWithYear") }),

@@ -68,7 +68,7 @@ export function buildReport(input: {
     averages,
     variation: averagedLengths.length > 1 ? calculateVariation(averagedLengths) : null,
     cycleChart: buildCycleChart(cycles, avgCycle),
-    symptomChart: buildSymptomChart({ sortedDayLogs, cycles, today }, avgCycle),
+    symptomChart: buildSymptomChart({ sortedDayLogs, cycles, today }, avgCycle, patterns),
     moodDistribution: buildMoodDistribution(
       sliceDayLogs(sortedDayLogs, firstCycle.startDate, today),
     ),

@@ -1,6 +1,6 @@
 import { getCycleDay, MAX_CYCLE_LENGTH } from "../cycle";
 import { listSymptoms, SYMPTOM_IDS, type SymptomId, sliceDayLogs } from "../dayLog";
-import type { PatternInput } from "../pattern";
+import type { Pattern, PatternInput } from "../pattern";
 
 export type SymptomFrequency = {
   symptomId: SymptomId;
@@ -16,7 +16,7 @@ export type SymptomChart = {
   cycleDayCount: number;
   /** The highest entry of any `countByCycleDay`. */
   maxCount: number;
-  /** Logged symptoms of any severity, most frequent first. */
+  /** Logged symptoms of any severity: those with a pattern first, then the most frequent. */
   rows: SymptomFrequency[];
 };
 
@@ -34,7 +34,11 @@ function countFrequency(
 }
 
 /** Excluded cycles are left out. A gap contributes only its first `cycleDayCount` days. */
-export function buildSymptomChart(input: PatternInput, avgCycle: number): SymptomChart {
+export function buildSymptomChart(
+  input: PatternInput,
+  avgCycle: number,
+  patterns: readonly Pattern[],
+): SymptomChart {
   const { sortedDayLogs, today } = input;
   const cycles = input.cycles.filter(({ exclusion }) => exclusion === null);
   const lengths = cycles.map((cycle) => cycle.cycleLength ?? getCycleDay(cycle, today));
@@ -60,10 +64,15 @@ export function buildSymptomChart(input: PatternInput, avgCycle: number): Sympto
     }
   }
 
+  const patternIds = new Set(patterns.map(({ symptomId }) => symptomId));
   const rows = [...cycleDaysBySymptom]
     .filter(([, cycleDays]) => cycleDays.length > 0)
     .map(([symptomId, cycleDays]) => countFrequency(symptomId, cycleDays, cycleDayCount))
-    .sort((left, right) => right.totalCount - left.totalCount);
+    .sort(
+      (left, right) =>
+        Number(patternIds.has(right.symptomId)) - Number(patternIds.has(left.symptomId)) ||
+        right.totalCount - left.totalCount,
+    );
   const maxCount = Math.max(0, ...rows.flatMap(({ countByCycleDay }) => countByCycleDay));
   return { cycleDayCount, maxCount, rows };
 }

@@ -12,6 +12,17 @@ const HISTORY = {
 };
 
 describe("buildReport", () => {
+  it("charts a symptom with a pattern before a more frequent one", () => {
+    const acne = { symptoms: { acne: "mild" } };
+    const acneLogs = { "2026-01-10": acne, "2026-01-11": acne, "2026-01-12": acne };
+    const { symptomChart } = buildReport(analyzeFields({ ...HISTORY, ...acneLogs }, "2026-02-20"));
+    expect(symptomChart.rows.map(({ symptomId }) => symptomId)).toEqual([
+      "headache",
+      "acne",
+      "cramps",
+    ]);
+  });
+
   const report = buildReport(analyzeFields(HISTORY, "2026-02-20"));
 
   it("needs two starts", () => {

@@ -1,16 +1,21 @@
-import type { Anniversary, AnniversaryOccurrence } from "@twotide/domain";
+import {
+  type Anniversary,
+  type AnniversaryOccurrence,
+  listUpcomingAnniversaries,
+} from "@twotide/domain";
 import List from "lucide-react-native/icons/list";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useToday } from "../../contexts/ClockContext";
 import { useLocale } from "../../contexts/LocaleContext";
+import { useSyncState } from "../../contexts/SyncContext";
 import { BottomSheet } from "../common/BottomSheet";
 import { IconTile } from "../common/IconTile";
 import { ListRow } from "../common/ListRow";
 import { RowList } from "../common/RowGroup";
 import { AnniversaryRow } from "./AnniversaryRow";
-import { useUpcomingAnniversaries } from "./useUpcomingAnniversaries";
 
 const PREVIEW_COUNT = 3;
 
@@ -20,7 +25,12 @@ type AnniversaryRowsProps = { onAdd: () => void; onEdit: (anniversary: Anniversa
 export function AnniversaryRows({ onAdd, onEdit }: AnniversaryRowsProps): ReactNode {
   const { t } = useTranslation("calendar");
   const { formatNumber } = useLocale();
-  const occurrences = useUpcomingAnniversaries();
+  const today = useToday();
+  const anniversaries = useSyncState((state) => state.anniversaries);
+  const occurrences = useMemo(
+    () => listUpcomingAnniversaries(anniversaries, today),
+    [anniversaries, today],
+  );
   const [isListOpen, setIsListOpen] = useState(false);
 
   function openEditor(anniversary: Anniversary): void {

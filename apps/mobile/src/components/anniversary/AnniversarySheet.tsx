@@ -23,39 +23,39 @@ export function AnniversarySheet({ draft, onClose }: AnniversarySheetProps): Rea
     else onClose();
   }
 
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardChangesSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+    );
+  }
   return (
-    <>
-      <BottomSheet
-        title={anniversary ? t("anniversary.editTitle") : t("anniversary.newTitle")}
-        onClose={requestClose}
-      >
-        <TextField
-          label={t("anniversary.name")}
-          placeholder={t("anniversary.namePlaceholder")}
-          defaultValue={anniversary?.title}
-          errorMessage={form.titleError}
-          maxLength={MAX_ANNIVERSARY_TITLE_LENGTH}
-          autoFocus={!anniversary}
-          returnKeyType="done"
-          onChangeText={form.changeTitle}
+    <BottomSheet
+      title={anniversary ? t("anniversary.editTitle") : t("anniversary.newTitle")}
+      onClose={requestClose}
+    >
+      <TextField
+        label={t("anniversary.name")}
+        placeholder={t("anniversary.namePlaceholder")}
+        defaultValue={form.title}
+        errorMessage={form.titleError}
+        maxLength={MAX_ANNIVERSARY_TITLE_LENGTH}
+        autoFocus={!anniversary}
+        returnKeyType="done"
+        onChangeText={form.changeTitle}
+      />
+      <AnniversaryDateField date={form.date} onChange={form.setDate} />
+      <ButtonRow>
+        <Button variant="secondary" label={t("common:actions.cancel")} onPress={requestClose} />
+        <Button label={t("common:actions.save")} onPress={form.saveAnniversary} />
+      </ButtonRow>
+      {anniversary && (
+        <Button
+          variant="dangerText"
+          size="compact"
+          label={t("anniversary.delete")}
+          onPress={() => form.deleteAnniversary(anniversary)}
         />
-        <AnniversaryDateField date={form.date} onChange={form.setDate} />
-        <ButtonRow>
-          <Button variant="secondary" label={t("common:actions.cancel")} onPress={requestClose} />
-          <Button label={t("common:actions.save")} onPress={form.saveAnniversary} />
-        </ButtonRow>
-        {anniversary && (
-          <Button
-            variant="dangerText"
-            size="compact"
-            label={t("anniversary.delete")}
-            onPress={() => form.deleteAnniversary(anniversary)}
-          />
-        )}
-      </BottomSheet>
-      {isConfirmingDiscard && (
-        <DiscardChangesSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
-    </>
+    </BottomSheet>
   );
 }

@@ -15,6 +15,7 @@ import { useShowToast } from "../common/ToastProvider";
 export type AnniversaryDraft = { anniversary: Anniversary | null; initialDate: LocalDate };
 
 type AnniversaryForm = {
+  title: string;
   date: LocalDate;
   titleError: string | undefined;
   hasChanges: boolean;
@@ -37,6 +38,7 @@ export function useAnniversaryForm(draft: AnniversaryDraft, onClose: () => void)
   const [titleError, setTitleError] = useState<string>();
 
   return {
+    title,
     date,
     titleError,
     hasChanges: title.trim() !== initialTitle || date !== draft.initialDate,

@@ -37,6 +37,9 @@ export function CalendarScreen(): ReactNode {
       <SectionLabel>{t("upcoming.title")}</SectionLabel>
       <RowGroup>
         <PredictionRows />
+      </RowGroup>
+      <SectionLabel>{t("anniversary.listTitle")}</SectionLabel>
+      <RowGroup>
         <AnniversaryRows
           onAdd={() => calendar.addAnniversary(calendar.visibleDate)}
           onEdit={calendar.editAnniversary}

@@ -42,12 +42,14 @@ export function DayCell({ day, isInMonth, onPress, onLongPress }: DayCellProps):
         <Touchable
           aria-label={labelParts.filter(Boolean).join(", ")}
           accessibilityActions={[{ name: "addAnniversary", label: t("anniversary.add") }]}
-          className="items-center"
+          className="items-center pb-1"
           onPress={onPress}
+          // With this handler set, the release of a long press does not also count as a press.
+          onLongPress={() => undefined}
           onAccessibilityAction={onLongPress}
         >
           <DayDisc date={date} state={state} isToday={isToday} isMuted={!isInMonth} />
-          <View className="h-4 flex-row items-center gap-[3px]">
+          <View className="h-3 flex-row items-center gap-[3px]">
             {MARKS.map((mark) => hasMark(day, mark) && <DayMark key={mark} mark={mark} />)}
           </View>
         </Touchable>

@@ -33,17 +33,19 @@ export function ReportFigures({
   averages,
   variation,
 }: Pick<Report, "averages" | "variation">): ReactNode {
-  const { t } = useTranslation(["report", "records"]);
+  const { t } = useTranslation(["report", "records", "home"]);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Figure
-        label={averages.assumedReason ? t("figures.assumedCycle") : t("records:averageCycle")}
+        label={
+          averages.assumedReason ? t("home:prediction.assumedCycle") : t("records:averageCycle")
+        }
         dayCount={averages.avgCycle}
       />
       <Figure
         label={
           averages.averagedPeriodCount === 0
-            ? t("figures.assumedPeriod")
+            ? t("home:prediction.assumedPeriod")
             : t("records:averagePeriod")
         }
         dayCount={averages.avgPeriod}

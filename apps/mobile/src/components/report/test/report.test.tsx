@@ -1,0 +1,149 @@
+import { screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+
+import {
+  createStarts,
+  launchTracker,
+  MARCH_PERIOD,
+  pressDay,
+  pressLabel,
+} from "../../calendar/test/calendarHelpers";
+
+const EMPTY_TITLE = "Log at least two cycles to see patterns";
+const HEADACHE = { symptoms: { headache: "severe" } };
+const HEADACHE_LOGS = { ...createStarts([28]), "2027-02-03": HEADACHE, "2027-03-03": HEADACHE };
+
+describe("without a report", () => {
+  it("shows the empty state after one start", async () => {
+    await launchTracker("Report", { logs: MARCH_PERIOD });
+
+    expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText(/You have one so far/)).toBeOnTheScreen();
+  });
+
+  it("shows the report once a past period is added from the empty state", async () => {
+    await launchTracker("Report", { logs: MARCH_PERIOD });
+
+    await pressLabel("Add a past period");
+    await pressDay("February 2");
+    await pressLabel("Save");
+
+    expect(screen.getByLabelText("Average cycle, 27 days")).toBeOnTheScreen();
+  });
+
+  it("locks the report when the trial ends offline", async () => {
+    const { phone } = await launchTracker("Report", { logs: HEADACHE_LOGS });
+
+    phone.isOnline = false;
+    phone.now = "2027-04-02T12:00:00.000Z";
+    await phone.setAppState("active");
+
+    expect(screen.getByLabelText("See plans")).toBeOnTheScreen();
+    expect(screen.queryAllByText(/headache/i)).toEqual([]);
+  });
+});
+
+describe("finding and figures", () => {
+  it.each([
+    { logs: HEADACHE_LOGS, finding: "You tend to log headache around day 3 of your period." },
+    { logs: createStarts([30, 26]), finding: "Your recent cycles lasted 26 to 30 days." },
+    { logs: createStarts([29, 29]), finding: "2 recent cycles each lasted 29 days." },
+    { logs: createStarts([90]), finding: "None of your cycles counts toward an average yet." },
+  ])("leads with: $finding", async ({ logs, finding }) => {
+    await launchTracker("Report", { logs });
+
+    expect(screen.getByText(finding)).toBeOnTheScreen();
+  });
+
+  it("calls the cycle length assumed when no cycle counts", async () => {
+    await launchTracker("Report", { logs: createStarts([90]) });
+
+    expect(screen.getByLabelText("Assumed cycle, 28 days")).toBeOnTheScreen();
+  });
+
+  it("shows the medical disclaimer", async () => {
+    await launchTracker("Report", { logs: createStarts([28]) });
+
+    expect(screen.getByText(/not medical advice/)).toBeOnTheScreen();
+  });
+});
+
+describe("lengths 28, 117 and 28", () => {
+  const logs = createStarts([28, 117, 28]);
+
+  it("marks the gap and leaves it out of the average", async () => {
+    await launchTracker("Report", { logs });
+
+    expect(screen.getByLabelText(/117 days, .*, Gap in the log, Not counted$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Average cycle, 28 days")).toBeOnTheScreen();
+  });
+
+  it("keeps the chart's scale", async () => {
+    await launchTracker("Report", { logs });
+
+    const bars = screen.getAllByLabelText(/^Cycle from/);
+    expect(bars.map((bar) => StyleSheet.flatten(bar.props.style).height)).toEqual([120, 120, 120]);
+  });
+});
+
+describe("symptoms, moods and patterns", () => {
+  it("speaks a symptom's frequency up to the last day of the longest cycle", async () => {
+    const logs = {
+      ...createStarts([45]),
+      "2027-01-17": HEADACHE,
+      "2027-02-28": HEADACHE,
+      "2027-03-03": HEADACHE,
+    };
+
+    await launchTracker("Report", { logs });
+
+    expect(
+      screen.getByLabelText("Headache, Most on day 3, day 3 in 2 cycles, day 45 in 1 cycle"),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows the less frequent symptoms on request", async () => {
+    const symptoms = {
+      cramps: "mild",
+      headache: "mild",
+      nausea: "mild",
+      acne: "mild",
+      chills: "mild",
+    };
+    await launchTracker("Report", { logs: { ...createStarts([28]), "2027-03-09": { symptoms } } });
+    expect(screen.queryByText("Chills")).toBeNull();
+
+    await pressLabel("Show all 5");
+
+    expect(screen.getByText("Chills")).toBeOnTheScreen();
+  });
+
+  it("speaks each mood's share", async () => {
+    const moodLogs = {
+      "2027-03-09": { mood: "good" },
+      "2027-03-10": { mood: "good" },
+      "2027-03-11": { mood: "down" },
+    };
+
+    await launchTracker("Report", { logs: { ...createStarts([28]), ...moodLogs } });
+
+    expect(screen.getByLabelText("Good, 67%, 2 days")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Down, 33%, 1 day")).toBeOnTheScreen();
+  });
+
+  it("opens the records behind a pattern", async () => {
+    await launchTracker("Report", { logs: HEADACHE_LOGS });
+
+    await pressLabel("Headache, Period day 3 · 2 cycles in a row");
+
+    expect(screen.getByText("Wed, Feb 3")).toBeOnTheScreen();
+  });
+
+  it("says what to log when only periods are logged", async () => {
+    await launchTracker("Report", { logs: createStarts([28]) });
+
+    expect(screen.getAllByText(/^Log symptoms|^Log your mood|^Nothing repeats yet/)).toHaveLength(
+      3,
+    );
+  });
+});
