@@ -1,3 +1,5 @@
+import "./preview.css";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { AppServices } from "@twotide/mobile/src/services/appServices";
 import { deviceClock } from "@twotide/mobile/src/services/deviceClock";

@@ -4,13 +4,14 @@ import { appLockService } from "./appLockService";
 import type { AppServices } from "./appServices";
 import { deviceClock } from "./deviceClock";
 import { createDeviceService } from "./deviceService";
-import { fileService } from "./fileService";
+import { deleteExpiredFiles, fileService } from "./fileService";
 import { createHttpClient } from "./httpClient";
 import { createIdentityService } from "./identityService";
 import { createNotificationService } from "./notificationService";
 import { secureTokenStore } from "./tokenStore";
 
 export function createPhoneServices(apiUrl: string): AppServices {
+  deleteExpiredFiles();
   return {
     http: createHttpClient(apiUrl),
     storage: AsyncStorage,

@@ -1,17 +1,18 @@
 import { ApiError, type ApiRequest, type Transport } from "@twotide/contracts";
 import axios from "axios";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type HttpClient = {
   sendRequest: (request: ApiRequest, token: string | null) => ReturnType<Transport>;
 };
 
-export function createHttpClient(
-  apiUrl: string,
-  timeoutMs: number = REQUEST_TIMEOUT_MS,
-): HttpClient {
-  const client = axios.create({ baseURL: apiUrl, timeout: timeoutMs, validateStatus: () => true });
+export function createHttpClient(apiUrl: string): HttpClient {
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: () => true,
+  });
 
   return {
     async sendRequest({ method, path, body }, token) {

@@ -7,6 +7,7 @@ import {
 } from "@twotide/sync";
 
 import { openQueryCache } from "../api/queryCache";
+import { watchLinkCache } from "../api/watchLinkCache";
 import { watchNoteEdits } from "../components/notes/notesCache";
 import { ignoreError } from "../utils/ignoreError";
 import type { DeviceStore } from "./deviceStore";
@@ -32,12 +33,14 @@ export async function openUserStores(
   }
   mirrorAppearance(syncStore.state.getState());
   const stopMirroring = syncStore.state.subscribe(mirrorAppearance);
+  const stopWatchingLinkCache = watchLinkCache({ queryClient, syncStore, clock: options.clock });
   const stopWatchingNotes = watchNoteEdits({ queryClient, syncStore });
 
   return {
     syncStore,
     queryClient,
     async closeStores() {
+      stopWatchingLinkCache();
       stopMirroring();
       stopWatchingNotes();
       closeCache();

@@ -19,7 +19,13 @@ export function Avatar({ name, userRole, size = 38 }: AvatarProps): ReactNode {
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: colors[background] }}
     >
-      <Text variant="sectionDense" weight="display" color={foreground}>
+      <Text
+        variant="sectionDense"
+        weight="display"
+        color={foreground}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
+      >
         {initial?.toUpperCase()}
       </Text>
     </View>
