@@ -29,7 +29,7 @@ export function MoodSection({ editor }: SectionProps): ReactNode {
       <View
         role="radiogroup"
         aria-label={t("categories.mood")}
-        className="-mx-3 flex-row flex-wrap gap-y-2.5"
+        className="-mx-2 flex-row flex-wrap gap-y-2.5"
       >
         {MOODS.map((mood) => {
           const isSelected = mood === dayLog.mood;

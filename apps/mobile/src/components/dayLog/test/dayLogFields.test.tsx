@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { MAX_CRAVING_COUNT } from "@twotide/domain";
 
-import { typeText } from "../../../../test/launchApp";
+import { pressLabel, typeText } from "../../../../test/launchApp";
 import { TODAY } from "../../../../test/testApi";
-import { launchTracker, pressLabel, START, waitForServerLogs } from "../../home/test/trackerDriver";
+import { launchTracker, START, waitForServerLogs } from "../../home/test/trackerDriver";
 import { launchDayLog } from "./dayLogDriver";
 
 async function pressLabels(labels) {

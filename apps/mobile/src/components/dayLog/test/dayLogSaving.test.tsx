@@ -2,9 +2,9 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { MAX_NOTES_LENGTH } from "@twotide/domain";
 
 import { createTestPhone } from "../../../../test/createTestPhone";
-import { launchApp, launchSignedIn, typeText } from "../../../../test/launchApp";
+import { launchApp, launchSignedIn, pressLabel, typeText } from "../../../../test/launchApp";
 import { createAccounts, NOW, putDayLogs, TODAY } from "../../../../test/testApi";
-import { openTodayLog, pressLabel, waitForServerLogs } from "../../home/test/trackerDriver";
+import { openTodayLog, waitForServerLogs } from "../../home/test/trackerDriver";
 import { launchDayLog } from "./dayLogDriver";
 
 /** Types within one save interval, so that only the first character is stored yet. */

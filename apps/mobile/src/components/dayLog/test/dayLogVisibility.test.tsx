@@ -1,8 +1,8 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { launchSignedIn } from "../../../../test/launchApp";
+import { launchSignedIn, pressLabel } from "../../../../test/launchApp";
 import { createAccounts, TODAY } from "../../../../test/testApi";
-import { launchTracker, openTodayLog, pressLabel } from "../../home/test/trackerDriver";
+import { launchTracker, openTodayLog } from "../../home/test/trackerDriver";
 import { launchDayLog } from "./dayLogDriver";
 
 /** Returns the titles of the sections whose tag reads `tagText`. */

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 import { ApiError } from "@twotide/contracts";
 
 import { createTestPhone } from "../../../../test/createTestPhone";
-import { launchApp, restartApp } from "../../../../test/launchApp";
+import { launchApp, pressLabel, restartApp } from "../../../../test/launchApp";
 import { createAccounts, TODAY } from "../../../../test/testApi";
 import { createDeviceStore } from "../../../session/deviceStore";
-import { launchTracker, openTodayLog, pressLabel, START } from "./trackerDriver";
+import { launchTracker, openTodayLog, START } from "./trackerDriver";
 
 describe("the ring", () => {
   it.each([
@@ -31,6 +31,14 @@ describe("the ring", () => {
     expect(screen.getByText("28-day average")).toBeOnTheScreen();
   });
 
+  it("predicts from one completed cycle", async () => {
+    const phoneOptions = { now: "2026-05-12T12:00:00Z" };
+
+    await launchTracker({ "2026-04-12": START, "2026-05-12": START }, phoneOptions);
+
+    expect(screen.getByText("Next in 30 days · Jun 11")).toBeOnTheScreen();
+  });
+
   it("calls the length assumed before a full cycle", async () => {
     await launchTracker({ "2027-03-01": START }, { cycleSettings: { typicalCycleLength: 31 } });
 
@@ -53,6 +61,17 @@ describe("the ring", () => {
   });
 });
 
+it.each([
+  ["Add a past period", "Edit period days"],
+  ["Bring your history", "Import"],
+])("leads from the empty state's %s to %s", async (rowTitle, screenTitle) => {
+  await launchTracker();
+
+  await pressLabel(new RegExp(`^${rowTitle}`));
+
+  expect(screen.getByRole("heading", { name: screenTitle })).toBeOnTheScreen();
+});
+
 describe("without a network", () => {
   it("opens to the stored prediction", async () => {
     const { phone } = await launchTracker({ "2027-03-01": START });
@@ -62,6 +81,15 @@ describe("without a network", () => {
 
     expect(await screen.findByText("Offline")).toBeOnTheScreen();
     expect(screen.getByText("Around Mon, Mar 29")).toBeOnTheScreen();
+  });
+
+  it("says so in the date line for a linked tracker", async () => {
+    const { phone } = await launchTracker({}, { scenario: "newCouple" });
+    phone.isOnline = false;
+
+    await restartApp(phone);
+
+    expect(await screen.findByText("Wed, Mar 24 · Offline")).toBeOnTheScreen();
   });
 
   it("does not present an unfinished first pull as an empty history", async () => {

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { openTab, restartApp } from "../../../../test/launchApp";
+import { openTab, pressLabel, restartApp } from "../../../../test/launchApp";
 import { TODAY } from "../../../../test/testApi";
-import { launchTracker, pressLabel, START, waitForServerLogs } from "./trackerDriver";
+import { launchTracker, START, waitForServerLogs } from "./trackerDriver";
 
 describe("Start", () => {
   it("acceptance check 1: marks today as a period day and predicts the next in 28 days", async () => {

@@ -17,10 +17,6 @@ export async function launchTracker(
   return { tracker, partner, phone: await launchSignedIn(tracker, phoneOptions) };
 }
 
-export async function pressLabel(label) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
-}
-
 export async function openTodayLog() {
   await fireEventAsync.press(await screen.findByText(/^(How do you feel today\?|Edit)$/));
 }
