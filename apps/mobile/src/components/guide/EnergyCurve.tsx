@@ -68,7 +68,7 @@ export function EnergyCurve({ phase, tone }: EnergyCurveProps): ReactNode {
         <PhaseBand phase={phase} tone={tone} />
         <View style={styles.plot}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}>
-            <Path d={`${CURVE_PATH}V${VIEW_BOX_HEIGHT}H0Z`} fill={colors.fertile} opacity={0.5} />
+            <Path d={`${CURVE_PATH}V${VIEW_BOX_HEIGHT}H0Z`} fill={colors.fertile} opacity={0.35} />
             <Path d={CURVE_PATH} fill="none" stroke={colors.accent} strokeWidth={2.5} />
           </Svg>
         </View>

@@ -23,8 +23,7 @@ export function NotesHeader({ isOffline, hasMissingNotes, onRetry }: NotesHeader
   return (
     <View className="gap-3">
       <TabHeader title={t("common:tabs.notes")}>
-        {isOffline && <OfflineTag />}
-        <Tag icon={Lock} label={t("common:onlyYou")} />
+        {isOffline ? <OfflineTag /> : <Tag icon={Lock} label={t("common:onlyYou")} />}
       </TabHeader>
       {hasUnstoredEdit && (
         <Banner icon={TriangleAlert} message={t("common:errors.storage")} action={retryAction} />
