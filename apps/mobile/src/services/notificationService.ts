@@ -8,11 +8,12 @@ const CHANNEL_ID = "reminders";
 /** The system prompt can grant a `requestable` permission. A `denied` one needs the system settings. */
 export type NotificationPermission = "granted" | "requestable" | "denied";
 
-export type LocalNotification = { identifier: string; body: string; triggerAt: Date };
+type LocalNotification = { identifier: string; body: string; triggerAt: Date };
 
 /** `channelName` appears in Android's notification settings. */
 export type NotificationService = {
   getPermission: () => Promise<NotificationPermission>;
+  /** Shows the system prompt if the permission is `requestable`. */
   requestPermission: (channelName: string) => Promise<void>;
   /** Makes `notifications` the only pending ones. Runs after every earlier change has settled. */
   replaceNotifications: (notifications: LocalNotification[], channelName: string) => Promise<void>;
@@ -37,6 +38,7 @@ async function saveChannel(name: string): Promise<void> {
 }
 
 async function requestPermission(channelName: string): Promise<void> {
+  if ((await getPermission()) !== "requestable") return;
   await saveChannel(channelName);
   await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
 }

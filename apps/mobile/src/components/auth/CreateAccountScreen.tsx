@@ -3,6 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
@@ -53,15 +54,17 @@ export function CreateAccountScreen(): ReactNode {
           onPress={() => updateForm({ role })}
         />
       ))}
-      <TextField
-        label={t("account.firstName")}
-        defaultValue={form.displayName}
-        maxLength={MAX_DISPLAY_NAME_LENGTH}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        enterKeyHint="done"
-        onChangeText={(displayName) => updateForm({ displayName })}
-      />
+      <View className="pt-2">
+        <TextField
+          label={t("account.firstName")}
+          defaultValue={form.displayName}
+          maxLength={MAX_DISPLAY_NAME_LENGTH}
+          autoCapitalize="words"
+          autoComplete="given-name"
+          enterKeyHint="done"
+          onChangeText={(displayName) => updateForm({ displayName })}
+        />
+      </View>
       {form.role === "tracker" && (
         <ConsentCheckbox
           isChecked={form.hasConsented}

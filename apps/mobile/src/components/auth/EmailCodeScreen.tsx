@@ -45,6 +45,7 @@ export function EmailCodeScreen({ route }: ScreenProps<"EmailCode">): ReactNode 
           <Button
             label={screen.isVerifying ? t("code.checking") : t("common:actions.retry")}
             isLoading={screen.isVerifying}
+            className="mt-2"
             onPress={screen.retryVerification}
           />
         )}

@@ -26,6 +26,7 @@ export function EmailScreen(): ReactNode {
       <StepHeading title={t("email.title")}>{t("email.subtitle")}</StepHeading>
       <TextField
         label={t("email.label")}
+        placeholder="name@example.com"
         errorMessage={screen.errorMessage}
         autoFocus
         autoCapitalize="none"

@@ -38,7 +38,10 @@ export function WelcomeScreen(): ReactNode {
         <View className="min-h-[140px] grow justify-end">
           <TideScene className="max-h-[280px] grow" hasWavyEdge />
         </View>
-        <View className="-mt-px bg-background px-4 pt-3" style={{ paddingBottom: insets.bottom }}>
+        <View
+          className="-mt-px bg-background px-4 pt-3"
+          style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+        >
           <StepHeading title={t("welcome.title")}>{t("welcome.subtitle")}</StepHeading>
           <View className="gap-3 px-2 pt-5 pb-4">
             {hasSessionEnded && <Banner icon={LogIn} message={t("welcome.sessionEnded")} />}
@@ -49,7 +52,7 @@ export function WelcomeScreen(): ReactNode {
             />
             <ProviderSignIn />
           </View>
-          <Text variant="caption" color="textMuted" className="-mb-2 text-center">
+          <Text variant="caption" color="textMuted" className="-mb-1 text-center">
             {t("welcome.agreement")}
           </Text>
           <View className="flex-row flex-wrap justify-center">

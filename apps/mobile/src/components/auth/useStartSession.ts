@@ -18,7 +18,8 @@ export function useStartSession(): Session["startSession"] {
     await session.startSession(response, suggestedName);
     const { areRemindersEnabled } = session.deviceStore.state.getState();
     if (response.user?.role === "tracker" && areRemindersEnabled) {
-      // Settings offers the permission again.
+      // Closing the prompt returns the app to the foreground, which schedules the reminders.
+      // After a failure, Settings offers the permission again.
       notifications.requestPermission(t("title")).catch(ignoreError);
     }
   };

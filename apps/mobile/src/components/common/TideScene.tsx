@@ -20,11 +20,13 @@ type TideSceneProps = {
 
 /** assets/welcome.svg in the current theme. The tides stretch to any size and the moons stay round. */
 export function TideScene({ className, hasWavyEdge = false }: TideSceneProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
+  const moonColor = colorScheme === "dark" ? colors.text : colors.surface;
+
   return (
     <View aria-hidden className={className}>
       <Svg {...LAYER_PROPS} preserveAspectRatio="xMidYMax meet">
-        <Circle cx={170} cy={232} r={86} fill={colors.surface} />
+        <Circle cx={170} cy={232} r={86} fill={moonColor} />
         <Circle cx={252} cy={262} r={58} fill={colors.period} />
       </Svg>
       <Svg {...LAYER_PROPS} preserveAspectRatio="none">

@@ -24,18 +24,21 @@ type LengthRowProps = {
 function LengthRow(props: LengthRowProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 border-border border-t py-2.5">
-      <Text weight="medium" className="max-w-full">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 border-border border-t py-2">
+      <Text weight="medium" className="max-w-full grow-[99]">
         {props.label}
       </Text>
-      <Stepper {...props}>
-        <Text variant="headline" isLatin>
-          {props.value}
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          {t("dayUnit", { count: props.value })}
-        </Text>
-      </Stepper>
+      {/* On a line of its own, at large text sizes, the stepper fills the row. */}
+      <View className="max-w-full grow">
+        <Stepper {...props}>
+          <Text variant="headline" isLatin>
+            {props.value}
+          </Text>
+          <Text variant="secondary" color="textMuted">
+            {t("dayUnit", { count: props.value })}
+          </Text>
+        </Stepper>
+      </View>
     </View>
   );
 }

@@ -76,6 +76,7 @@ export function OnboardingCycleScreen(): ReactNode {
         size="compact"
         icon={Download}
         label={t("cycle.import")}
+        className="-mb-2"
         onPress={screen.openImport}
       />
     </Screen>
