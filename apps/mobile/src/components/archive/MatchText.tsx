@@ -2,6 +2,7 @@ import { type HighlightedEntry, listSnippetParts } from "@twotide/domain";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LABEL_SEPARATOR } from "../../utils/joinLabels";
 import { Text } from "../common/Text";
 
 function EntrySnippet({ text, severity, ranges }: HighlightedEntry): ReactNode {
@@ -26,7 +27,7 @@ export function MatchText({ entries }: { entries: HighlightedEntry[] }): ReactNo
       {entries.map((entry, index) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: entries are stateless, and their text can repeat.
         <Fragment key={index}>
-          {index > 0 && " · "}
+          {index > 0 && LABEL_SEPARATOR}
           <EntrySnippet {...entry} />
         </Fragment>
       ))}

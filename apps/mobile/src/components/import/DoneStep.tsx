@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { ImportPlan } from "@twotide/import-export";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,8 +11,9 @@ import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
 import { useSyncSummary } from "../syncStatus/useSyncSummary";
 import { ImportFrame } from "./ImportFrame";
+import { PreviewRows } from "./PreviewRows";
 
-export function DoneStep(): ReactNode {
+export function DoneStep({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation(["importExport", "common"]);
   const navigation = useNavigation();
   const { icon, noticeTone, title, description } = useSyncSummary();
@@ -31,6 +33,7 @@ export function DoneStep(): ReactNode {
           subtitle={description}
         />
       </RowGroup>
+      <PreviewRows plan={plan} />
     </ImportFrame>
   );
 }

@@ -12,9 +12,9 @@ import { useImportWrite } from "./useImportWrite";
 export function ImportScreen(): ReactNode {
   useSyncOnMount();
   const { parseResult, fileSelection, selectDateOrder, clearFile } = useImportFile();
-  const { writePlan, isWriting, progress, isDone, hasFailed } = useImportWrite();
+  const { writePlan, isWriting, progress, writtenPlan, hasFailed } = useImportWrite();
 
-  if (isDone) return <DoneStep />;
+  if (writtenPlan) return <DoneStep plan={writtenPlan} />;
   if (isWriting) return <ProgressStep progress={progress} />;
   if (parseResult?.status === "parsed") {
     return (

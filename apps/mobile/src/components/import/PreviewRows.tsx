@@ -5,16 +5,19 @@ import Droplet from "lucide-react-native/icons/droplet";
 import Gift from "lucide-react-native/icons/gift";
 import PenLine from "lucide-react-native/icons/pen-line";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
-import { SkippedEntriesRow } from "./SkippedEntriesRow";
 
-export function PreviewRows({ plan }: { plan: ImportPlan }): ReactNode {
+/** Counts what `plan` writes. `children` are further rows. */
+export function PreviewRows({
+  plan,
+  children,
+}: PropsWithChildren<{ plan: ImportPlan }>): ReactNode {
   const { t } = useTranslation("importExport");
   const { formatNumber } = useLocale();
   const { preview, cycleSettingsChanges } = plan;
@@ -44,7 +47,7 @@ export function PreviewRows({ plan }: { plan: ImportPlan }): ReactNode {
           value={t("preview.included")}
         />
       )}
-      {preview.skippedCount > 0 && <SkippedEntriesRow preview={preview} />}
+      {children}
     </RowGroup>
   );
 }

@@ -15,6 +15,7 @@ import { Text } from "../common/Text";
 import { ImportFrame } from "./ImportFrame";
 import { PeriodConflictCard } from "./PeriodConflictCard";
 import { PreviewRows } from "./PreviewRows";
+import { SkippedEntriesRow } from "./SkippedEntriesRow";
 import { useImportPlan } from "./useImportPlan";
 
 type PreviewHeadingProps = { plan: ImportPlan; hasUsableDays: boolean };
@@ -83,7 +84,9 @@ export function PreviewStep({
     <ImportFrame footer={footer}>
       <FirstPullGate>
         <PreviewHeading plan={plan} hasUsableDays={parsedFile.dayLogs.length > 0} />
-        <PreviewRows plan={plan} />
+        <PreviewRows plan={plan}>
+          {plan.preview.skippedCount > 0 && <SkippedEntriesRow preview={plan.preview} />}
+        </PreviewRows>
         {periodConflicts.length > 0 && <SectionLabel>{t("conflicts.heading")}</SectionLabel>}
         {periodConflicts.map((conflict) => (
           <PeriodConflictCard

@@ -11,7 +11,8 @@ type ImportWrite = {
   isWriting: boolean;
   /** From 0 to 1. */
   progress: number;
-  isDone: boolean;
+  /** `null` until a write has completed. */
+  writtenPlan: ImportPlan | null;
   hasFailed: boolean;
 };
 
@@ -20,7 +21,7 @@ export function useImportWrite(): ImportWrite {
   const { device } = useServices();
   const syncStore = useSyncStore();
   const [progress, setProgress] = useState(0);
-  const [isDone, setIsDone] = useState(false);
+  const [writtenPlan, setWrittenPlan] = useState<ImportPlan | null>(null);
 
   const { runAction, isPending, error } = useAsyncAction(async (plan: ImportPlan) => {
     const { dayLogChanges, newAnniversaries, cycleSettingsChanges } = plan;
@@ -31,14 +32,14 @@ export function useImportWrite(): ImportWrite {
     await Promise.all(newAnniversaries.map(syncStore.saveAnniversary));
     if (cycleSettingsChanges) await syncStore.updateCycleSettings(cycleSettingsChanges);
     device.playHaptic();
-    setIsDone(true);
+    setWrittenPlan(plan);
   });
 
   return {
-    writePlan: runAction,
+    writePlan: (plan) => void runAction(plan),
     isWriting: isPending,
     progress,
-    isDone,
+    writtenPlan,
     hasFailed: error !== null,
   };
 }

@@ -27,7 +27,10 @@ export function describeFigures(
   const lastStartFigure = lastStart
     ? {
         value: formatDate(lastStart, "shortWithYear"),
-        detail: t("figures.currentDay", { day: countDaysBetween(lastStart, endDate) + 1 }),
+        detail: t("figures.currentDay", {
+          day: countDaysBetween(lastStart, endDate) + 1,
+          date: formatDate(endDate, "short"),
+        }),
       }
     : missingFigure;
   return [

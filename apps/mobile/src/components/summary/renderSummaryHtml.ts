@@ -28,11 +28,10 @@ function renderRow({ title, detail, value, bar, userText }: SummaryRow): Markup 
   return html`<tr>
     <th>${title}</th>
     <td>
-      ${detail && html`<p class="muted">${detail}</p>`}
+      ${detail && html`<p>${detail}</p>`}
       ${userText && html`<p class="user-text">${userText}</p>`}
-      ${bar && renderBar(bar)}
     </td>
-    ${value && html`<td class="value">${value}</td>`}
+    ${value && html`<td>${bar && renderBar(bar)}</td><td class="value">${value}</td>`}
   </tr>`;
 }
 
@@ -41,7 +40,8 @@ function renderTable({ columns, rows, emptyText }: SummarySection): Markup {
   const tableHead =
     columns &&
     html`<thead><tr>
-      <th class="small">${columns.title}</th><td></td><th class="small value">${columns.value}</th>
+      <th class="small">${columns.title}</th><td></td><td class="bar-column"></td>
+      <th class="small value">${columns.value}</th>
     </tr></thead>`;
   return html`<table>${tableHead}<tbody>${rows.map(renderRow)}</tbody></table>`;
 }

@@ -8,7 +8,7 @@ export const SUMMARY_STYLESHEET = `
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
   color: ${colors.text};
-  font: 9.5pt/1.45 -apple-system, Roboto, "Noto Sans", sans-serif;
+  font: 9.5pt/1.4 -apple-system, Roboto, "Noto Sans", sans-serif;
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: none;
 }
@@ -27,23 +27,25 @@ h2 { color: ${colors.accent}; font-size: 12pt; font-weight: 600; }
 .figure { flex: 1; padding: 8pt 11pt; border-radius: 8pt; background: ${colors.background}; }
 .figure strong { display: block; font-size: 15pt; font-weight: 600; line-height: 1.3; }
 
-section { margin-top: 16pt; }
+section { margin-top: 14pt; }
 tr { break-inside: avoid; }
 .heading { padding-bottom: 4pt; break-inside: avoid; break-after: avoid; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-th, td { padding: 3.5pt 0; text-align: left; vertical-align: top; }
+th, td { padding: 2.5pt 0; text-align: left; vertical-align: top; }
 tbody th, tbody td, .empty { border-top: 0.5pt solid ${colors.border}; }
-th:first-child { width: 24%; padding-right: 12pt; }
+th:first-child { width: 20%; padding-right: 8pt; }
 tbody th { font-weight: 600; }
-.value { width: 18%; text-align: right; }
+.bar-column { width: 20%; }
+.value { width: 11%; text-align: right; }
 td.value { font-weight: 600; }
 .empty { padding-top: 4pt; }
 .user-text { white-space: pre-wrap; }
+p + .user-text { color: ${colors.textMuted}; }
 
-.bar { display: flex; height: 3.5pt; margin: 1pt 0 2pt; }
+.bar { display: flex; height: 6pt; margin: 4pt 0 0 8pt; }
 .swatch { display: inline-block; width: 6pt; height: 6pt; margin: 0 3pt 0 8pt; border-radius: 3pt; }
 .period { background: ${colors.period}; }
 .other { background: ${colors.border}; }
 
-footer { margin-top: 16pt; break-inside: avoid; }
+footer { margin-top: 12pt; break-inside: avoid; }
 `;

@@ -1,0 +1,187 @@
+import { act, screen } from "@testing-library/react-native";
+import { MAX_BATCH_EDIT_COUNT } from "@twotide/contracts";
+import { listDates, listPeriods } from "@twotide/domain";
+import { MAX_IMPORT_BYTES } from "@twotide/import-export";
+
+import { pressLabel } from "../../../../test/launchApp";
+import { launchBeforeFirstPull } from "../../../../test/launchBeforeFirstPull";
+import { createAccounts, TODAY } from "../../../../test/testApi";
+import { confirmImport, openImport, selectFile } from "./importDriver";
+
+const MARCH_PERIOD = "Start,End\n2027-03-01,2027-03-05";
+
+async function getPeriodStarts(tracker) {
+  const { dayLogs } = await tracker.api.getDayLogs();
+  const sortedLogs = dayLogs.sort((left, right) => left.date.localeCompare(right.date));
+  return listPeriods(sortedLogs).map(({ startDate }) => startDate);
+}
+
+function listLogUploads(phone) {
+  return phone.requests.filter(
+    ({ method, path }) => method === "PUT" && path.startsWith("/daylogs"),
+  );
+}
+
+describe("a readable file", () => {
+  it("is previewed with its periods, days and dates, and nothing is written", async () => {
+    const { phone } = await openImport();
+
+    await selectFile(phone, `\uFEFF${MARCH_PERIOD}`);
+
+    expect(await screen.findByText("Mar 1, 2027 – Mar 5, 2027")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Periods, 1")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Logged days, 5")).toBeOnTheScreen();
+    expect(listLogUploads(phone)).toEqual([]);
+  });
+
+  it("has its bad rows named", async () => {
+    const { phone } = await openImport();
+    await selectFile(phone, `${MARCH_PERIOD}\n2027-02-30,`);
+
+    await pressLabel(/^1 entry won’t come along/);
+
+    expect(screen.getByText("Line 3 · 2027-02-30")).toBeOnTheScreen();
+  });
+
+  it("is read in the date order that the user chooses", async () => {
+    const { phone, tracker } = await openImport();
+    await selectFile(phone, "Start,End\n24.06.01,");
+
+    await pressLabel(/^June 1, 2024/);
+    await confirmImport();
+
+    expect(await getPeriodStarts(tracker)).toEqual(["2024-06-01"]);
+  });
+
+  it("does not replace a stored value", async () => {
+    const { phone, tracker } = await openImport({ "2027-03-01": { notes: "Mine" } });
+    await selectFile(phone, "Date,Flow,Notes\n2027-03-01,heavy,From the file");
+
+    await confirmImport();
+
+    const { dayLogs } = await tracker.api.getDayLogs();
+    expect(dayLogs).toMatchObject([{ flow: "heavy", notes: "Mine" }]);
+  });
+
+  it("replaces a stored period's dates when the user chooses the file's", async () => {
+    const { phone, tracker } = await openImport({ "2027-03-03": { periodFlag: "start" } });
+    await selectFile(phone, MARCH_PERIOD);
+
+    await pressLabel(/From the file$/);
+    await confirmImport();
+
+    expect(await getPeriodStarts(tracker)).toEqual(["2027-03-01"]);
+  });
+
+  it("has nothing new the second time", async () => {
+    const { phone } = await openImport();
+    await selectFile(phone, MARCH_PERIOD);
+    await confirmImport();
+    await pressLabel("Done");
+    await pressLabel("Import from another app");
+
+    await selectFile(phone, MARCH_PERIOD);
+
+    expect(await screen.findByText("Nothing new to import")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Import")).toBeNull();
+  });
+
+  it("imports offline and syncs after reconnecting", async () => {
+    const { phone, tracker } = await openImport();
+    phone.isOnline = false;
+    await selectFile(phone, MARCH_PERIOD);
+    await pressLabel("Import");
+    await screen.findByText("Your history is here");
+
+    await phone.restoreConnection();
+    await screen.findByText("Everything is synced");
+
+    expect(await getPeriodStarts(tracker)).toEqual(["2027-03-01"]);
+  });
+
+  it("cannot be confirmed until the first pull has completed", async () => {
+    const { tracker } = await createAccounts("emptyTracker");
+    const phone = await launchBeforeFirstPull(tracker);
+    await pressLabel("Settings");
+    await pressLabel("Import from another app");
+    await selectFile(phone, MARCH_PERIOD);
+    await screen.findByText("That took too long");
+    expect(screen.queryByLabelText("Import")).toBeNull();
+
+    phone.canPullLogs = true;
+    await phone.restoreConnection();
+
+    expect(await screen.findByLabelText("Import")).toBeEnabled();
+  });
+
+  it("shows progress until the phone has stored it", async () => {
+    const { phone } = await openImport();
+    await selectFile(phone, MARCH_PERIOD);
+    let completeWrite;
+    const storageWrite = new Promise((resolve) => {
+      completeWrite = resolve;
+    });
+    jest.spyOn(phone.services.storage, "setItem").mockReturnValue(storageWrite);
+
+    await pressLabel("Import");
+    expect(screen.getByRole("progressbar", { name: "Importing your history" })).toBeOnTheScreen();
+    await act(async () => completeWrite());
+
+    expect(await screen.findByText("Your history is here")).toBeOnTheScreen();
+  });
+
+  it("syncs ten years of days in full batches", async () => {
+    const { phone } = await openImport();
+    const dates = listDates("2017-03-25", TODAY);
+    await selectFile(
+      phone,
+      ["Date,Flow,Notes", ...dates.map((date) => `${date},,Note`)].join("\n"),
+    );
+
+    await confirmImport();
+
+    const uploads = listLogUploads(phone);
+    expect(uploads).toHaveLength(Math.ceil(dates.length / MAX_BATCH_EDIT_COUNT));
+    expect(uploads.flatMap(({ body }) => body.edits.map(({ date }) => date))).toEqual(dates);
+  });
+});
+
+describe("a refused file", () => {
+  it.each([
+    [
+      "an unknown format",
+      '{"a":1}',
+      /reads files from Flo, Clue, drip and Twotide, and spreadsheets/,
+    ],
+    ["truncated JSON", '{"operationalData":{"cyc', "This file is damaged"],
+    ["an unclosed quote", `${MARCH_PERIOD}\n"2027-01-01,`, "Check the quotation marks on line 3."],
+    ["a zip signature", "PK\u0003\u0004", "Unzip this file first"],
+    ["Latin-1 text", Buffer.from("Fecha,Notas\n2027-03-01,Náuseas", "latin1"), /isn’t UTF-8/],
+    ["no content", "", "This file has no records"],
+  ])("with %s names the cause and changes nothing", async (_name, content, expectedText) => {
+    const { phone } = await openImport();
+
+    await selectFile(phone, content);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(listLogUploads(phone)).toEqual([]);
+  });
+
+  it("over the size limit is not read", async () => {
+    const { phone } = await openImport();
+
+    const file = await selectFile(phone, "", { byteCount: MAX_IMPORT_BYTES + 1 });
+
+    expect(await screen.findByText("This file is too large")).toBeOnTheScreen();
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+
+  it("has its temporary copy deleted even when reading fails", async () => {
+    const { phone } = await openImport();
+
+    const file = await selectFile(phone, "", { readBytes: () => Promise.reject(new Error("EIO")) });
+
+    await screen.findByText(/^That file couldn’t be opened/);
+    expect(file.deleteCopy).toHaveBeenCalledTimes(1);
+  });
+});
