@@ -17,7 +17,7 @@ export function assertProperty(arbitraries, checkCase, numRuns = 200) {
   fc.assert(fc.property(fc.record(arbitraries), checkCase), { seed: 20260101, numRuns });
 }
 
-export const symptomsArbitrary = fc.dictionary(
+const symptomsArbitrary = fc.dictionary(
   fc.constantFrom("cramps", "headache", "fatigue"),
   fc.constantFrom(...SEVERITIES),
 );

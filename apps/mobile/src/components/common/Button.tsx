@@ -22,7 +22,7 @@ const VARIANTS = {
   onAccent: { className: "bg-onAccent", color: "accent" },
   onAccentOutline: { className: "border border-onAccent", color: "onAccent" },
 } satisfies Record<string, ButtonStyle>;
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 function getDisabledStyle(variant: ButtonVariant): ButtonStyle {
   const hasShape = VARIANTS[variant].className !== "";

@@ -12,7 +12,7 @@ import { ErrorText } from "./ErrorText";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 
-export type Consequence = { icon: LucideIcon; text: string };
+type Consequence = { icon: LucideIcon; text: string };
 
 type ConfirmSheetProps = PropsWithChildren<{
   title: string;

@@ -8,7 +8,7 @@ import type { ColorToken } from "../../theme/tokens";
 import typography from "../../theme/typography.json";
 
 /** A `…Dense` variant scales less with the system text size. It is for grids, charts and the ring. */
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
 // Tailwind generates only the class names that it finds written out in the source.
 const VARIANTS: Record<TextVariant, { className: string; weight: FontWeight }> = {

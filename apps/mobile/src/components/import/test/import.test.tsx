@@ -117,7 +117,7 @@ describe("a readable file", () => {
   it("shows progress until the phone has stored it", async () => {
     const { phone } = await openImport();
     await selectFile(phone, MARCH_PERIOD);
-    let completeWrite;
+    let completeWrite = null;
     const storageWrite = new Promise((resolve) => {
       completeWrite = resolve;
     });
