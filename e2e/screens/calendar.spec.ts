@@ -51,6 +51,13 @@ test("calendar months and days", async ({ app, createAccounts, locale, t }) => {
   );
   await app.captureScreen("calendar-month-picker");
   await app.pressButton(formatDate("2027-09-01", "monthWithYear"));
+  await getDay(app, locale, "2027-09-18").hover();
+  await app.page.mouse.down();
+  const { y: dayTop, height } = await getDay(app, locale, "2027-09-18").boundingBox();
+  await app.page.mouse.move(40, dayTop + height / 2, { steps: 12 });
+  await app.page.mouse.up();
+  await getDay(app, locale, "2027-10-20").waitFor();
+  await app.pressButton(t("common:actions.previousMonth"));
   await app.captureScreen("calendar-other-month");
 });
 

@@ -75,3 +75,18 @@ test("cycle settings", async ({ app, createAccounts, t }) => {
   await app.pressControl("switch", t("cycle:settings.pause"));
   await app.captureScreen("cycleSettings-paused", { isFullHeight: true });
 });
+
+test("report before the first pull", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await putPeriods(tracker, ["2027-03-01"]);
+  await app.page.route("**/daylogs?*", (route) => route.abort());
+  await app.launchApp(tracker);
+  await app.openTab(t("common:tabs.report"));
+  await app.getText(t("common:errors.networkTitle")).waitFor();
+  await app.captureScreen("report-not-pulled");
+
+  await app.page.unroute("**/daylogs?*");
+  await app.setNetworkStatus("online");
+  await app.getText(t("report:empty.oneCycle")).waitFor();
+  await app.captureScreen("report-one-cycle");
+});

@@ -44,8 +44,6 @@ export function DayCell({ day, isInMonth, onPress, onLongPress }: DayCellProps):
           accessibilityActions={[{ name: "addAnniversary", label: t("anniversary.add") }]}
           className="items-center pb-1"
           onPress={onPress}
-          // With this handler set, the release of a long press does not also count as a press.
-          onLongPress={() => undefined}
           onAccessibilityAction={onLongPress}
         >
           <DayDisc date={date} state={state} isToday={isToday} isMuted={!isInMonth} />

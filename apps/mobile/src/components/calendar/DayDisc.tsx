@@ -16,7 +16,7 @@ const STYLE_BY_STATE: Record<CalendarDayState, DiscStyle> = {
   },
   fertile: { fill: "bg-fertile", border: "", color: "onFertile" },
   ovulation: { fill: "bg-surface", border: "border-[3px] border-fertile", color: "onFertile" },
-  none: { fill: "", border: "", color: "text" },
+  none: { fill: "bg-surface", border: "", color: "text" },
 };
 
 function getDiscStyle(state: CalendarDayState, isToday: boolean, isMuted: boolean): DiscStyle {
@@ -35,13 +35,14 @@ type DayDiscProps = {
 
 export function DayDisc({ date, state, isToday, isMuted }: DayDiscProps): ReactNode {
   const { fill, border, color } = getDiscStyle(state, isToday, isMuted);
+  const isPlain = state === "none" && !isToday;
   const plainWeight = isMuted ? "regular" : "medium";
 
   return (
     <View
       className={`h-[38px] w-[38px] items-center justify-center rounded-[19px] ${fill} ${border}`}
     >
-      <Text variant="bodyDense" weight={fill ? "semibold" : plainWeight} color={color} isLatin>
+      <Text variant="bodyDense" weight={isPlain ? plainWeight : "semibold"} color={color} isLatin>
         {getDayOfMonth(date)}
       </Text>
     </View>

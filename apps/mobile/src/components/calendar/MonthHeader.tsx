@@ -4,7 +4,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { capitalizeText } from "../../utils/capitalizeText";
@@ -15,13 +15,18 @@ import { Touchable } from "../common/Touchable";
 import { MonthPickerSheet } from "./MonthPickerSheet";
 import type { MonthNavigation } from "./useMonthNavigation";
 
-/** The buttons wrap above the title, so they stay under the thumb whatever the month's name. */
+/** On a narrower window, a long month name does not fit beside the Today button. */
+const MIN_FULL_NAME_WIDTH = 390;
+
 export function MonthHeader({ monthNavigation }: { monthNavigation: MonthNavigation }): ReactNode {
   const { t } = useTranslation(["calendar", "common"]);
   const { formatDate } = useLocale();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { month, currentMonth, canShiftMonth, selectMonth, shiftMonth } = monthNavigation;
   const firstDate = getFirstDate(month);
+  const hasTodayButton = month !== currentMonth;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_NAME_WIDTH;
+  const monthName = formatDate(firstDate, hasTodayButton && isNarrow ? "monthShort" : "month");
 
   return (
     <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-1 pt-2 pl-1">
@@ -35,12 +40,12 @@ export function MonthHeader({ monthNavigation }: { monthNavigation: MonthNavigat
           {formatDate(firstDate, "year")}
         </Text>
         <View className="flex-row items-center gap-1">
-          <Text variant="titleDense">{capitalizeText(formatDate(firstDate, "month"))}</Text>
+          <Text variant="titleDense">{capitalizeText(monthName)}</Text>
           <Icon icon={ChevronDown} size={18} color="textMuted" />
         </View>
       </Touchable>
       <View className="flex-row gap-2 py-1">
-        {month !== currentMonth && (
+        {hasTodayButton && (
           <Touchable
             aria-label={t("goToToday")}
             className="h-11 justify-center rounded-full bg-accentSoft px-3.5"

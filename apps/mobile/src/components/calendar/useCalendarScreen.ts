@@ -61,6 +61,8 @@ export function useCalendarScreen(): CalendarScreenModel {
     sheet,
     closeSheet: () => setSheet(null),
     openDay(day) {
+      // The release of a long press can arrive as a press, after its sheet has opened.
+      if (sheet) return;
       if (day.date > getToday(clock)) setSheet({ kind: "futureDay", day });
       else navigation.navigate("DayLog", { date: day.date });
     },

@@ -39,13 +39,13 @@ export function EditPeriodsScreen({ route }: ScreenProps<"EditPeriods">): ReactN
         />
       }
     >
-      <Banner icon={Pointer} tone="accentSoft" message={t("editPeriods.instructions")} />
       <MonthHeader monthNavigation={monthNavigation} />
       <PeriodSelectionCard
         monthNavigation={monthNavigation}
         selection={editor.selection}
         onToggle={editor.toggleDay}
       />
+      <Banner icon={Pointer} tone="accentSoft" message={t("editPeriods.instructions")} />
       <EditedRangeList ranges={editor.editedRanges} />
       <DiscardChangesGuard hasChanges={editor.hasChanges} />
       {question && (

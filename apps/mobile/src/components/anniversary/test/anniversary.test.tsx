@@ -3,14 +3,13 @@ import { randomUUID } from "node:crypto";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { MAX_ANNIVERSARY_COUNT } from "@twotide/domain";
 
-import { typeText } from "../../../../test/launchApp";
+import { pressLabel, typeText } from "../../../../test/launchApp";
 import {
   fireGesture,
   getDay,
   getDayState,
   launchTracker,
   pressDay,
-  pressLabel,
 } from "../../calendar/test/calendarHelpers";
 
 const TRIP = { id: randomUUID(), month: 3, day: 27, title: "Trip" };

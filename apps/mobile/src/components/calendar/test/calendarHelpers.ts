@@ -33,10 +33,6 @@ export async function launchTracker(
   return { tracker, phone };
 }
 
-export async function pressLabel(label) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
-}
-
 /** `monthAndDay` is like "March 24". */
 export function getDay(monthAndDay) {
   return screen.getByLabelText(new RegExp(`^\\w+day, ${monthAndDay}(,|$)`));

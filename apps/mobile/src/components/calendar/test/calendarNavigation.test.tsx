@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 
-import { fireGesture, getDayState, launchTracker, pressDay, pressLabel } from "./calendarHelpers";
+import { pressLabel } from "../../../../test/launchApp";
+import { fireGesture, getDayState, launchTracker, pressDay } from "./calendarHelpers";
 
 function getVisibleMonth() {
   return screen.getByLabelText(/choose a month$/).props.accessibilityLabel.split(",")[0];

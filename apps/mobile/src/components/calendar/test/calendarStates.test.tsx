@@ -1,13 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { openTab, pressButton, pressControl } from "../../../../test/launchApp";
+import { openTab, pressButton, pressControl, pressLabel } from "../../../../test/launchApp";
 import {
   getDayState,
   launchTracker,
   MARCH_PERIOD,
   ONGOING,
   pressDay,
-  pressLabel,
   START,
 } from "./calendarHelpers";
 

@@ -1,13 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { openTab, pressButton, restartApp } from "../../../../test/launchApp";
-import {
-  createStarts,
-  getDay,
-  launchTracker,
-  pressLabel,
-  START,
-} from "../../calendar/test/calendarHelpers";
+import { openTab, pressButton, pressLabel, restartApp } from "../../../../test/launchApp";
+import { createStarts, getDay, launchTracker, START } from "../../calendar/test/calendarHelpers";
 
 const QUESTION = "Did you miss logging a period?";
 

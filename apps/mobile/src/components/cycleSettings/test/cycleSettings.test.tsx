@@ -1,12 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { openTab } from "../../../../test/launchApp";
+import { openTab, pressLabel } from "../../../../test/launchApp";
 import {
   createStarts,
   getDayState,
   launchTracker,
   MARCH_PERIOD,
-  pressLabel,
 } from "../../calendar/test/calendarHelpers";
 
 async function launchCycleSettings(options) {

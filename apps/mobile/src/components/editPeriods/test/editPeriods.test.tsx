@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { openTab, restartApp } from "../../../../test/launchApp";
+import { openTab, pressLabel, restartApp } from "../../../../test/launchApp";
 import { putDayLogs } from "../../../../test/testApi";
 import {
   getDay,
@@ -8,7 +8,6 @@ import {
   launchTracker,
   MARCH_PERIOD,
   pressDay,
-  pressLabel,
 } from "../../calendar/test/calendarHelpers";
 
 async function launchEditor(options) {

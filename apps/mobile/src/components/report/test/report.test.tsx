@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 
+import { pressLabel } from "../../../../test/launchApp";
 import {
   createStarts,
   launchTracker,
   MARCH_PERIOD,
   pressDay,
-  pressLabel,
 } from "../../calendar/test/calendarHelpers";
 
 const EMPTY_TITLE = "Log at least two cycles to see patterns";
