@@ -4,7 +4,6 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
-import { DAY_MS } from "@twotide/domain";
 import type { KeyValueStorage } from "@twotide/sync";
 
 import { ignoreError } from "../utils/ignoreError";
@@ -42,7 +41,8 @@ export async function openQueryCache({ storage, userId }: CacheLocation): Promis
       setItem: (key, value) => (isClosed ? undefined : storage.setItem(key, value)),
     },
   });
-  const persistOptions = { queryClient, persister, maxAge: DAY_MS, buster: "1" };
+  // `watchLinkCache` expires link data by its fetch time. `maxAge` would also drop unsent messages.
+  const persistOptions = { queryClient, persister, maxAge: Number.POSITIVE_INFINITY, buster: "1" };
 
   // The persister discards an unreadable cache, and the server holds all of its data.
   await persistQueryClientRestore(persistOptions).catch(ignoreError);

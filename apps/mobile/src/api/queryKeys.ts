@@ -11,6 +11,11 @@ export const LINK_CODE_KEY = ["linkCode"] as const;
 export type LinkDataName = "sharedToday" | "messages" | "coachingRecords";
 export type UnsentDataName = "draft" | "messages";
 
+/** Matches `name`, or all link data, of any link. */
+export function getLinkDataPrefix(name?: LinkDataName): QueryKey {
+  return name ? [...LINK_DATA_KEY, name] : LINK_DATA_KEY;
+}
+
 export function getLinkDataKey(name: LinkDataName, linkId: string | null): QueryKey {
   return [...LINK_DATA_KEY, name, linkId];
 }

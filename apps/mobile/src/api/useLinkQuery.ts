@@ -5,7 +5,7 @@ import { useNow } from "../contexts/ClockContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useSyncState } from "../contexts/SyncContext";
 import { getReadableLinkId, type LinkData } from "./linkCache";
-import { getLinkDataKey, LINK_DATA_KEY, type LinkDataName } from "./queryKeys";
+import { getLinkDataKey, getLinkDataPrefix, type LinkDataName } from "./queryKeys";
 
 export type LinkQuery<Response> = UseQueryResult<LinkData<Response>>;
 
@@ -35,7 +35,7 @@ export function useRefreshLinkData(name?: LinkDataName): () => Promise<void> {
   const queryClient = useQueryClient();
 
   return useCallback(() => {
-    const queryKey = name ? [...LINK_DATA_KEY, name] : LINK_DATA_KEY;
+    const queryKey = getLinkDataPrefix(name);
     return queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }, [queryClient, name]);
 }

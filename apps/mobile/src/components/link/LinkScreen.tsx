@@ -63,7 +63,7 @@ export function LinkScreen(): ReactNode {
             onPress={submitCode}
           />
           {!isEntitled && (
-            <Text variant="caption" color="textMuted" className="px-6 text-center">
+            <Text variant="caption" color="textMuted" className="text-center">
               {t("link.subscriptionNote")}
             </Text>
           )}

@@ -34,6 +34,11 @@ export function useOutbox(linkId: string, sentMessages: Message[]): Outbox {
   const updateLatestPage = useUpdateLinkData<MessagesResponse>("messages");
   const [outbox, updateOutbox] = useUnsentData("messages", linkId, NO_MESSAGES);
 
+  const removeMessage = useCallback(
+    (message: Message) => updateOutbox((messages) => omitMessages(messages, [message])),
+    [updateOutbox],
+  );
+
   // A message leaves the outbox when it appears in the thread, even if its response was lost.
   useEffect(() => {
     updateOutbox((messages) => omitMessages(messages, sentMessages));
@@ -59,11 +64,6 @@ export function useOutbox(linkId: string, sentMessages: Message[]): Outbox {
     filters: { mutationKey: [SEND_MUTATION_NAME], status: "pending" },
     select: ({ state }) => (state.variables as Message).id,
   });
-
-  const removeMessage = useCallback(
-    (message: Message) => updateOutbox((messages) => omitMessages(messages, [message])),
-    [updateOutbox],
-  );
 
   return {
     unsentItems: omitMessages(outbox, sentMessages).map((message) => ({

@@ -5,6 +5,7 @@ import { useEffect, useSyncExternalStore } from "react";
 
 import { useUpdateLinkData } from "../../api/useLinkQuery";
 import { useApi } from "../../contexts/SessionContext";
+import { useIsAppLocked } from "../../hooks/useIsAppLocked";
 
 /** Marks `latestPage` as read while the thread is visible. Each poll retries a failed request. */
 export function useReadMarking(latestPage: MessagesResponse): void {
@@ -12,7 +13,8 @@ export function useReadMarking(latestPage: MessagesResponse): void {
   const updateLatestPage = useUpdateLinkData<MessagesResponse>("messages");
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isVisible = isScreenFocused && isAppActive;
+  const isAppLocked = useIsAppLocked();
+  const isVisible = isScreenFocused && isAppActive && !isAppLocked;
 
   const { mutate: markRead } = useMutation({
     mutationFn: api.markMessagesRead,

@@ -16,7 +16,7 @@ import { SharedFieldTiles } from "./SharedFieldTiles";
 type SharedDayCardProps = {
   sharedDay: SharedDay | null;
   /** True for the cached card of an earlier day. */
-  isOutdated: boolean;
+  isOutdated?: boolean;
   /** The ISO instant of the fetch, for a card that could not be refreshed. */
   lastUpdatedAt?: string;
 };
@@ -24,7 +24,7 @@ type SharedDayCardProps = {
 /** The partner's card. The tracker's preview renders the same component. */
 export function SharedDayCard({
   sharedDay,
-  isOutdated,
+  isOutdated = false,
   lastUpdatedAt,
 }: SharedDayCardProps): ReactNode {
   const { t } = useTranslation("partnerHome");

@@ -44,7 +44,12 @@ export function HideTodayButton(): ReactNode {
         ) : (
           <Icon icon={status === "pending" ? Clock : EyeOff} size={18} color={foreground} />
         )}
-        <Text variant="bodyDense" weight="medium" color={foreground} className="shrink">
+        <Text
+          variant={status === "pending" ? "secondaryDense" : "bodyDense"}
+          weight="medium"
+          color={foreground}
+          className="shrink"
+        >
           {label}
         </Text>
       </Touchable>

@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import Clock from "lucide-react-native/icons/clock";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import Eye from "lucide-react-native/icons/eye";
@@ -5,10 +6,9 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useRefreshLinkData } from "../../api/useLinkQuery";
+import { getLinkDataPrefix } from "../../api/queryKeys";
 import { useSharedToday } from "../../api/useSharedToday";
 import { useSyncState, useSyncStore } from "../../contexts/SyncContext";
-import { usePolling } from "../../hooks/usePolling";
 import { Banner } from "../common/Banner";
 import { Icon } from "../common/Icon";
 import { Skeleton } from "../common/Skeleton";
@@ -17,24 +17,62 @@ import { SharedDayCard } from "../sharedDay/SharedDayCard";
 import { SharedDaySkeleton } from "../sharedDay/SharedDaySkeleton";
 import { SharedPatternAlerts } from "../sharedDay/SharedPatternAlerts";
 
-/** The partner's own components on the server's response. Nothing here is derived from local logs. */
-export function PartnerPreview({ partnerName }: { partnerName: string }): ReactNode {
-  const { t } = useTranslation(["sharing", "common"]);
+function useCardRefreshAfterSync(): void {
   const syncStore = useSyncStore();
+  const queryClient = useQueryClient();
+
+  useEffect(
+    () =>
+      syncStore.state.subscribe((state, previousState) => {
+        if (previousState.isSyncing && !state.isSyncing) {
+          void queryClient.invalidateQueries({ queryKey: getLinkDataPrefix("sharedToday") });
+        }
+      }),
+    [syncStore, queryClient],
+  );
+}
+
+function PreviewContent(): ReactNode {
+  const { t } = useTranslation(["sharing", "common"]);
   const { query, isOutdated, sharedDay } = useSharedToday();
-  const { data, refetch } = query;
   const hasUnsyncedEdits = useSyncState(
     (state) => state.pendingEditCount > 0 && state.connectionStatus !== "online",
   );
 
-  usePolling(useRefreshLinkData());
-  useEffect(
-    () =>
-      syncStore.state.subscribe((state, previousState) => {
-        if (previousState.isSyncing && !state.isSyncing) void refetch();
-      }),
-    [syncStore, refetch],
+  if (query.data && !isOutdated) {
+    return (
+      <>
+        {hasUnsyncedEdits && <Banner icon={Clock} message={t("preview.unsynced")} />}
+        <SharedDayCard
+          sharedDay={sharedDay}
+          lastUpdatedAt={query.isError ? query.data.fetchedAt : undefined}
+        />
+        <SharedPatternAlerts sharedDay={sharedDay} date={query.data.date} />
+      </>
+    );
+  }
+  // Unlike `isError`, this holds during a retry, so the switches below do not move.
+  if (query.isFetchedAfterMount) {
+    return (
+      <Banner
+        icon={CloudAlert}
+        tone="surface"
+        message={t("preview.unavailable")}
+        action={{ label: t("common:actions.retry"), onPress: query.refetch }}
+      />
+    );
+  }
+  return (
+    <Skeleton>
+      <SharedDaySkeleton />
+    </Skeleton>
   );
+}
+
+/** The partner's own components on the server's response. Nothing is derived from local logs. */
+export function PartnerPreview({ partnerName }: { partnerName: string }): ReactNode {
+  const { t } = useTranslation("sharing");
+  useCardRefreshAfterSync();
 
   return (
     <View className="gap-2 rounded-sheet bg-accentSoft p-2">
@@ -50,30 +88,7 @@ export function PartnerPreview({ partnerName }: { partnerName: string }): ReactN
           {t("preview.title", { name: partnerName })}
         </Text>
       </View>
-      {query.isPending && (
-        <Skeleton>
-          <SharedDaySkeleton />
-        </Skeleton>
-      )}
-      {query.isLoadingError && (
-        <Banner
-          icon={CloudAlert}
-          tone="surface"
-          message={t("preview.unavailable")}
-          action={{ label: t("common:actions.retry"), onPress: refetch }}
-        />
-      )}
-      {data && (
-        <>
-          {hasUnsyncedEdits && <Banner icon={Clock} message={t("preview.unsynced")} />}
-          <SharedDayCard
-            sharedDay={data.sharedDay}
-            isOutdated={isOutdated}
-            lastUpdatedAt={query.isError ? data.fetchedAt : undefined}
-          />
-          <SharedPatternAlerts sharedDay={sharedDay} date={data.date} />
-        </>
-      )}
+      <PreviewContent />
     </View>
   );
 }

@@ -3,17 +3,13 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSyncStore } from "../../contexts/SyncContext";
 import { useLinkedName } from "../../hooks/useLinkedName";
-import { usePolling } from "../../hooks/usePolling";
 import { Banner } from "../common/Banner";
 
 export function SharingLockedBanner(): ReactNode {
   const { t } = useTranslation(["sharing", "common"]);
   const navigation = useNavigation();
   const name = useLinkedName();
-  // The partner may subscribe or unlink, and no refused request would report it.
-  usePolling(useSyncStore().refreshAccount);
 
   return (
     <Banner

@@ -2,8 +2,9 @@ import { SHARING_CATEGORIES } from "@twotide/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSyncState } from "../../contexts/SyncContext";
+import { useSyncState, useSyncStore } from "../../contexts/SyncContext";
 import { useIsEntitled } from "../../hooks/useIsEntitled";
+import { usePolling } from "../../hooks/usePolling";
 import { OfflineTag } from "../common/OfflineTag";
 import { RowGroup } from "../common/RowGroup";
 import { Screen } from "../common/Screen";
@@ -27,6 +28,8 @@ export function SharingScreen(): ReactNode {
   const isOffline = useSyncState((state) => state.connectionStatus === "offline");
   const isEntitled = useIsEntitled();
 
+  // Another device can change a switch, and the partner can subscribe or unlink.
+  usePolling(useSyncStore().syncChanges);
   useNewLinkListener(({ partnerName }) => {
     showToast({ message: t("invitation.joined", { name: partnerName }) });
   });
