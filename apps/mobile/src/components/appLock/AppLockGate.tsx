@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppLockedContext } from "../../hooks/useIsAppLocked";
 import { LockScreen } from "./LockScreen";
 import { useAppLock } from "./useAppLock";
 
@@ -21,7 +22,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
         aria-hidden={isLocked}
         style={isLocked ? styles.locked : styles.unlocked}
       >
-        {children}
+        <AppLockedContext value={isLocked}>{children}</AppLockedContext>
       </View>
       {isLocked && <LockScreen onUnlock={requestUnlock} />}
     </>

@@ -7,6 +7,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useSyncState } from "../../contexts/SyncContext";
 import { AppMark } from "../common/AppMark";
 import { Banner } from "../common/Banner";
+import { ErrorText } from "../common/ErrorText";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { BenefitList } from "./BenefitList";
@@ -15,12 +16,14 @@ import { PaywallHeader } from "./PaywallHeader";
 import { StoreUnavailableCard } from "./StoreNoticeCards";
 import { StoreOffer } from "./StoreOffer";
 import { useAudience } from "./useAudience";
+import type { DeliveryStatus } from "./usePurchaseDelivery";
 
-export function OfferView(): ReactNode {
+export function OfferView({ deliveryStatus }: { deliveryStatus: DeliveryStatus }): ReactNode {
   const { t } = useTranslation("paywall");
   const { purchases } = useServices();
   const audience = useAudience();
   const isLinked = useSyncState((state) => state.link !== null);
+  const isRefused = deliveryStatus === "inUse" || deliveryStatus === "invalid";
 
   return (
     <Screen header={<PaywallHeader />}>
@@ -34,6 +37,7 @@ export function OfferView(): ReactNode {
         <BenefitList />
       </View>
       {audience === "partner" && !isLinked && <Banner icon={Link} message={t("linkFirst")} />}
+      {isRefused && <ErrorText message={t(`refused.${deliveryStatus}`)} />}
       <View className="-mb-3 grow justify-between gap-1">
         {purchases ? (
           <StoreOffer purchases={purchases} />

@@ -11,14 +11,14 @@ import { useSubscriptionStatus } from "./useSubscriptionStatus";
 export function PaywallHeader(): ReactNode {
   const { t } = useTranslation(["paywall", "common"]);
   const navigation = useNavigation();
-  const { status, remainingDayCount } = useSubscriptionStatus();
+  const { status, trialDayCount } = useSubscriptionStatus();
   const hasTag = status === "trial" || status === "trialEnded" || status === "subscriptionEnded";
 
   return (
     <View className="flex-row items-center gap-3 px-4 pt-2 pb-1">
       <IconButton icon={Close} label={t("common:actions.close")} onPress={navigation.goBack} />
       <View className="flex-1 items-end">
-        {hasTag && <Tag tone="warning" label={t(`tag.${status}`, { count: remainingDayCount })} />}
+        {hasTag && <Tag tone="warning" label={t(`tag.${status}`, { count: trialDayCount })} />}
       </View>
     </View>
   );

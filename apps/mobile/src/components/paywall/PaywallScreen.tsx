@@ -13,7 +13,7 @@ export function PaywallScreen(): ReactNode {
   const { purchases } = useServices();
   const syncStore = useSyncStore();
   const { status } = useSubscriptionStatus();
-  const { deliveryStatus } = usePurchaseDelivery();
+  const deliveryStatus = usePurchaseDelivery();
 
   // The linked person may just have subscribed. Offline, the stored entitlement stands.
   useEffect(() => void syncStore.refreshAccount().catch(ignoreError), [syncStore]);
@@ -24,5 +24,5 @@ export function PaywallScreen(): ReactNode {
   if (purchases && (deliveryStatus === "pending" || deliveryStatus === "undelivered")) {
     return <PendingView purchases={purchases} status={deliveryStatus} />;
   }
-  return <OfferView />;
+  return <OfferView deliveryStatus={deliveryStatus} />;
 }

@@ -1,8 +1,9 @@
-import type { Plan } from "@twotide/domain";
+import { addDays, type Plan } from "@twotide/domain";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useToday } from "../../contexts/ClockContext";
 import { useLocale } from "../../contexts/LocaleContext";
 import { useSyncState } from "../../contexts/SyncContext";
 import type { StorePlan } from "../../services/purchaseService";
@@ -26,7 +27,8 @@ export function PlanPicker({
   onPurchase,
 }: PlanPickerProps): ReactNode {
   const { t } = useTranslation("paywall");
-  const { formatPrice } = useLocale();
+  const { formatDate, formatPrice } = useLocale();
+  const today = useToday();
   const hasHadAccess = useSyncState((state) => state.entitlement.source !== null);
   const [preferredPlan, setPreferredPlan] = useState<Plan>("yearly");
 
@@ -36,6 +38,7 @@ export function PlanPicker({
   const { plan, price, currencyCode, trialDayCount } = selectedPlan;
   const trialKey = hasHadAccess ? "subscribeWithSecondTrial" : "subscribeWithTrial";
   const renewalKey = trialDayCount > 0 ? "renewalAfterTrial" : "renewal";
+  const firstChargeDate = addDays(today, trialDayCount);
 
   return (
     <View className="grow justify-between gap-4">
@@ -58,7 +61,10 @@ export function PlanPicker({
           onPress={() => onPurchase(plan)}
         />
         <Text variant="caption" weight="medium" className="text-center">
-          {t(`plans.${plan}.${renewalKey}`, { price: formatPrice(price, currencyCode) })}
+          {t(`plans.${plan}.${renewalKey}`, {
+            price: formatPrice(price, currencyCode),
+            date: formatDate(firstChargeDate, "short"),
+          })}
         </Text>
       </View>
     </View>

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { PurchaseService } from "../../services/purchaseService";
-import { ErrorText } from "../common/ErrorText";
 import { Skeleton, SkeletonBlock } from "../common/Skeleton";
 import { FooterLink, OfferFooter } from "./OfferFooter";
 import { PlanPicker } from "./PlanPicker";
@@ -14,12 +13,11 @@ import { useStoreActions } from "./useStoreActions";
 export function StoreOffer({ purchases }: { purchases: PurchaseService }): ReactNode {
   const { t } = useTranslation("paywall");
   const plansQuery = useQuery({ queryKey: ["storePlans"], queryFn: purchases.getPlans });
-  const { purchase, restore, errorMessage } = useStoreActions(purchases);
+  const { purchase, restore } = useStoreActions(purchases);
 
   return (
     <>
-      <View className="grow gap-3">
-        <ErrorText message={errorMessage} />
+      <View className="grow">
         {plansQuery.isPending && (
           <Skeleton>
             <SkeletonBlock className="h-[74px] rounded-card" />

@@ -25,33 +25,32 @@ async function submitStoreStatus(
   }
 }
 
-type PurchaseDelivery = {
-  deliveryStatus: DeliveryStatus;
-  deliverPurchase: (storeStatus: StoreStatus) => Promise<DeliveryStatus>;
-};
-
 /**
  * Sends the store's latest receipt to the server on mount, foreground and reconnect. This recovers
  * a receipt that failed to arrive, a pending purchase that completed, and a renewal.
  */
-export function usePurchaseDelivery(): PurchaseDelivery {
+export function usePurchaseDelivery(): DeliveryStatus {
   const { purchases } = useServices();
   const syncStore = useSyncStore();
-  const queryClient = useQueryClient();
-  const { data: deliveryStatus = "none" } = useQuery({
+  const { data } = useQuery({
     queryKey: DELIVERY_QUERY_KEY,
     queryFn: purchases
       ? async () => submitStoreStatus(syncStore, await purchases.getStatus())
       : skipToken,
   });
+  return data ?? "none";
+}
 
-  async function deliverPurchase(storeStatus: StoreStatus): Promise<DeliveryStatus> {
+/** The returned function sends `storeStatus` at once, and updates `usePurchaseDelivery`. */
+export function useDeliverPurchase(): (storeStatus: StoreStatus) => Promise<DeliveryStatus> {
+  const syncStore = useSyncStore();
+  const queryClient = useQueryClient();
+
+  return async (storeStatus) => {
     const status = await submitStoreStatus(syncStore, storeStatus);
     // A check that started before the purchase would overwrite its result.
     await queryClient.cancelQueries({ queryKey: DELIVERY_QUERY_KEY });
     queryClient.setQueryData(DELIVERY_QUERY_KEY, status);
     return status;
-  }
-
-  return { deliveryStatus, deliverPurchase };
+  };
 }

@@ -1,4 +1,4 @@
-import { countRemainingDays } from "@twotide/domain";
+import { countRemainingDays, TRIAL_DAY_COUNT } from "@twotide/domain";
 
 import { useNow } from "../../contexts/ClockContext";
 import { useSyncState } from "../../contexts/SyncContext";
@@ -18,14 +18,17 @@ type SubscriptionStatus = {
     | "trialEnded"
     | "subscriptionEnded"
     | "neverSubscribed";
-  remainingDayCount: number;
+  /** The days left while `status` is `trial`. */
+  trialDayCount: number;
 };
 
 export function useSubscriptionStatus(): SubscriptionStatus {
   const entitlement = useSyncState((state) => state.entitlement);
   const remainingDayCount = countRemainingDays(entitlement, useNow());
-  if (entitlement.source === null) return { status: "neverSubscribed", remainingDayCount };
+  // Just after signup, a clock behind the server's would round the trial up by a day.
+  const trialDayCount = Math.min(remainingDayCount, TRIAL_DAY_COUNT);
+  if (entitlement.source === null) return { status: "neverSubscribed", trialDayCount };
 
   const { current, ended } = STATUSES_BY_SOURCE[entitlement.source];
-  return { status: remainingDayCount > 0 ? current : ended, remainingDayCount };
+  return { status: remainingDayCount > 0 ? current : ended, trialDayCount };
 }

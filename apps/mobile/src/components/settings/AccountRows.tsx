@@ -17,7 +17,7 @@ export function AccountRows(): ReactNode {
   const navigation = useNavigation();
   const syncStore = useSyncStore();
   const user = useSyncState((state) => state.user);
-  const { status, remainingDayCount } = useSubscriptionStatus();
+  const { status, trialDayCount } = useSubscriptionStatus();
 
   return (
     <>
@@ -41,7 +41,7 @@ export function AccountRows(): ReactNode {
       <SettingsRow
         icon={Sparkles}
         title={t("account.subscription")}
-        value={t(`subscription.${status}`, { count: remainingDayCount })}
+        value={t(`subscription.${status}`, { count: trialDayCount })}
         onPress={() => navigation.navigate("Paywall")}
       />
     </>

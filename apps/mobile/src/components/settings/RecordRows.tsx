@@ -1,25 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import type { SyncState } from "@twotide/sync";
-import type { TFunction } from "i18next";
 import Download from "lucide-react-native/icons/download";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Upload from "lucide-react-native/icons/upload";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSyncState } from "../../contexts/SyncContext";
 import { SettingsRow } from "./SettingsRow";
 
 export function RecordRows(): ReactNode {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "cycle"]);
   const navigation = useNavigation();
 
   return (
     <>
       <SettingsRow
         icon={SlidersHorizontal}
-        title={t("records.cycleSettings")}
+        title={t("cycle:settings.title")}
         onPress={() => navigation.navigate("CycleSettings")}
       />
       <SettingsRow
@@ -33,26 +29,5 @@ export function RecordRows(): ReactNode {
         onPress={() => navigation.navigate("Export")}
       />
     </>
-  );
-}
-
-function describeSyncState(t: TFunction<["settings", "common"]>, state: SyncState): string {
-  if (state.rejectedEdits.length > 0 || state.hasStorageFailure) return t("sync.needsAttention");
-  if (state.pendingEditCount > 0) return t("sync.pending", { count: state.pendingEditCount });
-  return state.connectionStatus === "online" ? t("sync.upToDate") : t("common:offline");
-}
-
-export function SyncRow(): ReactNode {
-  const { t } = useTranslation(["settings", "common"]);
-  const navigation = useNavigation();
-  const description = useSyncState((state) => describeSyncState(t, state));
-
-  return (
-    <SettingsRow
-      icon={RefreshCw}
-      title={t("sync.title")}
-      value={description}
-      onPress={() => navigation.navigate("SyncStatus")}
-    />
   );
 }

@@ -12,8 +12,9 @@ import { AboutSection } from "./AboutSection";
 import { AccountRows } from "./AccountRows";
 import { DeletionRows } from "./DeletionRows";
 import { HeartsRow } from "./HeartsRow";
-import { RecordRows, SyncRow } from "./RecordRows";
+import { RecordRows } from "./RecordRows";
 import { SignOutRows } from "./SignOutRows";
+import { SyncRow } from "./SyncRow";
 import { ThemeCard } from "./ThemeCard";
 import { UnlinkRow } from "./UnlinkRow";
 

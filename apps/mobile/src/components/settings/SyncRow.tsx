@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import type { SyncState } from "@twotide/sync";
+import type { TFunction } from "i18next";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSyncState } from "../../contexts/SyncContext";
+import { SettingsRow } from "./SettingsRow";
+
+function describeSyncState(t: TFunction<["settings", "common", "sync"]>, state: SyncState): string {
+  if (state.rejectedEdits.length > 0 || state.hasStorageFailure) return t("sync.needsAttention");
+  if (state.pendingEditCount > 0) return t("sync.pending", { count: state.pendingEditCount });
+  return state.connectionStatus === "online" ? t("sync.upToDate") : t("common:offline");
+}
+
+export function SyncRow(): ReactNode {
+  const { t } = useTranslation(["settings", "common", "sync"]);
+  const navigation = useNavigation();
+  const description = useSyncState((state) => describeSyncState(t, state));
+
+  return (
+    <SettingsRow
+      icon={RefreshCw}
+      title={t("sync:title")}
+      value={description}
+      onPress={() => navigation.navigate("SyncStatus")}
+    />
+  );
+}
