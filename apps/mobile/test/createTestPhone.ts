@@ -29,6 +29,25 @@ function createMemoryStorage(phone) {
   };
 }
 
+function createHttpProxy(phone, interceptorByRoute) {
+  function forwardRequest(request, token) {
+    phone.requests.push(request);
+    return http.sendRequest(request, token);
+  }
+
+  return {
+    sendRequest: async (request, token) => {
+      if (!phone.isOnline) throw new ApiError(null);
+      for (const [route, interceptor] of interceptorByRoute) {
+        if (`${request.method} ${request.path}`.startsWith(route)) {
+          return interceptor(() => forwardRequest(request, token));
+        }
+      }
+      return forwardRequest(request, token);
+    },
+  };
+}
+
 /** A phone whose storage outlives the app. Tests read and assign its fields. */
 export function createTestPhone({
   now = NOW,
@@ -40,6 +59,7 @@ export function createTestPhone({
   const appStateListeners = new Set();
   const reconnectListeners = new Set();
   const backButtonListeners = new Set();
+  const interceptorByRoute = new Map();
 
   const phone = {
     now,
@@ -54,12 +74,25 @@ export function createTestPhone({
       act(async () => {
         for (const listener of [...appStateListeners]) listener(status);
       }),
+    resumeApp: async () => {
+      await phone.setAppState("background");
+      await phone.setAppState("active");
+    },
     restoreConnection: () =>
       act(async () => {
         phone.isOnline = true;
         for (const listener of [...reconnectListeners]) listener();
       }),
     pressBackButton: () => act(async () => [...backButtonListeners].at(-1)?.()),
+    getStoredText: () => [...phone.storedValues.values()].join(),
+    /**
+     * `interceptor` answers each request that starts with `route`, such as "GET /notes", and is
+     * given a function that forwards it. Returns a function that ends the interception.
+     */
+    interceptRequests: (route, interceptor) => {
+      interceptorByRoute.set(route, interceptor);
+      return () => interceptorByRoute.delete(route);
+    },
   };
 
   phone.services = {
@@ -67,13 +100,7 @@ export function createTestPhone({
     files: createFakeFileService(),
     storage: createMemoryStorage(phone),
     clock: { getNow: () => new Date(phone.now), getTimeZone: () => phone.timeZone },
-    http: {
-      sendRequest: async (request, token) => {
-        if (!phone.isOnline) throw new ApiError(null);
-        phone.requests.push(request);
-        return http.sendRequest(request, token);
-      },
-    },
+    http: createHttpProxy(phone, interceptorByRoute),
     tokenStore: {
       getToken: async () => phone.token,
       setToken: async (token) => {

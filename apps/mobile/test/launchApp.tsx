@@ -30,6 +30,10 @@ export async function restartApp(phone) {
   await launchApp(phone);
 }
 
+export function waitUntilStored(phone, text) {
+  return waitFor(() => expect(phone.getStoredText()).toContain(text));
+}
+
 /** Waits for the enabled control with this role and accessible name, then presses it. */
 export async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
@@ -38,6 +42,10 @@ export async function pressControl(role, name) {
 /** Much quicker than `pressControl` on a screen with many controls. */
 export async function pressLabel(label) {
   await fireEventAsync.press(await screen.findByLabelText(label));
+}
+
+export async function pressText(text) {
+  await fireEventAsync.press(await screen.findByText(text));
 }
 
 export function pressButton(name) {

@@ -7,14 +7,11 @@ import { launchApp } from "./launchApp";
 /** Launches signed in on a phone whose pulls of day logs fail until `phone.canPullLogs` is set. */
 export async function launchBeforeFirstPull(account) {
   const phone = createTestPhone();
-  const { http, storage } = phone.services;
-  const { sendRequest } = http;
-  http.sendRequest = async (request, token) => {
-    if (!phone.canPullLogs && request.path.startsWith("/daylogs?")) throw new ApiError(null);
-    return sendRequest(request, token);
-  };
+  phone.interceptRequests("GET /daylogs?", (forwardRequest) =>
+    phone.canPullLogs ? forwardRequest() : Promise.reject(new ApiError(null)),
+  );
 
   phone.token = account.token;
-  await createDeviceStore(storage).updateSettings({ userId: account.user.id });
+  await createDeviceStore(phone.services.storage).updateSettings({ userId: account.user.id });
   return launchApp(phone);
 }

@@ -6,6 +6,10 @@ import { createHttpClient } from "../src/services/httpClient";
 export const TODAY = "2027-03-24";
 export const NOW = `${TODAY}T12:00:00.000Z`;
 
+export const START = { periodFlag: "start" };
+export const ONGOING = { periodFlag: "ongoing" };
+export const END = { periodFlag: "end" };
+
 export const http = createHttpClient(
   JSON.parse(process.env.TEST_API_URLS)[process.env.JEST_WORKER_ID - 1],
 );
