@@ -1,8 +1,8 @@
-import { type ChildProcess, spawn } from "node:child_process";
+import { type ChildProcessWithoutNullStreams, spawn } from "node:child_process";
 import { once } from "node:events";
 
 export type NodeProcess = {
-  child: ChildProcess;
+  child: ChildProcessWithoutNullStreams;
   /** Standard output and standard error so far. */
   getOutput: () => string;
   /** Resolves once the output is complete, to `null` when a signal ended the process. */
