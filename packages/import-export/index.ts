@@ -1,3 +1,4 @@
+export { decodeImportFile } from "./parse/decodeImportFile";
 export { MAX_IMPORT_BYTES, parseImportFile } from "./parse/parseImportFile";
 export type {
   DateOrder,

@@ -6,6 +6,7 @@ import type { DateOrder, ParseResult } from "../parse/parseResult";
 import { dripFormat } from "../trackers/drip";
 import { twotideCsvFormat } from "../twotide/csvExport";
 import type { CsvFormat } from "./csvFormat";
+import { omitNegativeMarks } from "./omitNegativeMarks";
 import { readTable, type TableRow } from "./readTable";
 import { resolveDates } from "./resolveDates";
 import { rowPerDayFormat, rowPerPeriodFormat } from "./spreadsheetFormats";
@@ -51,6 +52,8 @@ export function parseCsvFile(
   const dateByValue = resolveDates(dateCells, dateOrder);
   if ("status" in dateByValue) return dateByValue;
 
-  const entries = table.rows.flatMap((row) => readRow(row, table.format, dateByValue));
+  const entries = omitNegativeMarks(table.rows).flatMap((row) =>
+    readRow(row, table.format, dateByValue),
+  );
   return buildParseResult(table.format.source, entries, today);
 }

@@ -18,6 +18,7 @@ const SERIAL_NUMBER_EPOCH = "1899-12-30";
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
 const TIME_SUFFIX = /(?<!\d)\d{1,2}\s?[:時时点시].*$/;
+const CJK_YEAR_UNIT = /[년年]/;
 const CJK_WEEKDAY =
   /\(.*\)|[월화수목금토일]요일|[月火水木金土日]曜日?|(星期|周)[一二三四五六日天]/g;
 const FILLER_WORD =
@@ -48,9 +49,12 @@ function createCertainReadings(date: LocalDate | undefined): DateReadings {
   return { dayFirst: date, monthFirst: date, yearFirst: date };
 }
 
-function readNumericDate([first = "", second = "", third = ""]: string[]): DateReadings {
+function readNumericDate(
+  [first = "", second = "", third = ""]: string[],
+  hasYearUnit: boolean,
+): DateReadings {
   const yearFirst = third.length <= 2 ? buildDate(first, second, third) : undefined;
-  if (first.length === 4) return createCertainReadings(yearFirst);
+  if (first.length === 4 || hasYearUnit) return createCertainReadings(yearFirst);
   return {
     dayFirst: buildDate(third, second, first),
     monthFirst: buildDate(third, first, second),
@@ -84,6 +88,8 @@ export function readDateCell(text: string): DateReadings {
   const monthIndex = words
     .map((word) => findNameIndex(MONTH_NAMES, word))
     .findLast((index) => index >= 0);
-  if (monthIndex === undefined) return numbers.length === 3 ? readNumericDate(numbers) : {};
+  if (monthIndex === undefined) {
+    return numbers.length === 3 ? readNumericDate(numbers, CJK_YEAR_UNIT.test(dateText)) : {};
+  }
   return numbers.length === 2 ? readNamedMonthDate((monthIndex % 12) + 1, numbers) : {};
 }

@@ -5,6 +5,7 @@ import {
   type EntryOrigin,
   type ImportEntry,
   listPeriodEntries,
+  MAX_TYPED_PERIOD_LENGTH,
 } from "../parse/importEntry";
 import { readBleeding } from "../parse/readBleeding";
 import { parseNumber, readNote, skipUnsupportedRecord } from "../parse/vocabulary";
@@ -46,7 +47,7 @@ function readPeriodRecord({ origin, cells }: CsvRecord): ImportEntry[] {
     cells.find(({ column }) => column === "periodLength");
   const otherCells = cells.filter((cell) => cell !== endCell);
   return [
-    ...listPeriodEntries(origin, getEndDate(origin.date, endCell)),
+    ...listPeriodEntries(origin, getEndDate(origin.date, endCell), MAX_TYPED_PERIOD_LENGTH),
     ...readCells(origin, otherCells),
   ];
 }

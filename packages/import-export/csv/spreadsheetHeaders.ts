@@ -19,7 +19,7 @@ const findPeriodBound = createTermLookup([
 ]);
 
 const findColumn = createTermLookup([
-  ["date", "date dates day timestamp fecha día 날짜 일자 日付 年月日 日にち 日期"],
+  ["date", "date dates day fecha día 날짜 일자 日付 年月日 日にち 日期"],
   ["flow", "flow flowLevel flowIntensity periodFlow menstrualFlow bleeding"],
   ["flow", "flujo flujoMenstrual sangrado 양 생리량 생리양 월경량 출혈 출혈량"],
   ["flow", "量 経血量 経血 出血 出血量 生理の量 月経量 流量 经量 经血量 月经量"],

@@ -1,12 +1,9 @@
-import {
-  type ChangedFields,
-  countDaysBetween,
-  listDates,
-  localDateSchema,
-  MAX_CYCLE_LENGTH,
-} from "@twotide/domain";
+import { type ChangedFields, countDaysBetween, listDates, localDateSchema } from "@twotide/domain";
 
 import type { EntryPosition, SkipReason } from "./skippedEntry";
+
+/** In a spreadsheet, a longer range is a whole cycle or has a mistyped month. */
+export const MAX_TYPED_PERIOD_LENGTH = 20;
 
 export type EntryContent = { fields: ChangedFields } | { skipReason: SkipReason };
 
@@ -21,7 +18,11 @@ export function isLocalDate(text: string): boolean {
 }
 
 /** Expands a period into an entry a day. An empty or unusable `endDate` leaves only the start. */
-export function listPeriodEntries(origin: EntryOrigin, endDate: string): ImportEntry[] {
+export function listPeriodEntries(
+  origin: EntryOrigin,
+  endDate: string,
+  maxDayCount: number,
+): ImportEntry[] {
   const startDate = origin.date;
   function createEntry(date: string, fields: ChangedFields): ImportEntry {
     return { ...origin, date, value: date, fields };
@@ -36,9 +37,10 @@ export function listPeriodEntries(origin: EntryOrigin, endDate: string): ImportE
   const isEndUsable =
     isLocalDate(endDate) &&
     endDate > startDate &&
-    countDaysBetween(startDate, endDate) < MAX_CYCLE_LENGTH;
-  if (!isEndUsable)
+    countDaysBetween(startDate, endDate) < maxDayCount;
+  if (!isEndUsable) {
     return [startEntry, { ...origin, value: endDate, skipReason: "invalidEndDate" }];
+  }
 
   const innerDates = listDates(startDate, endDate).slice(1, -1);
   return [

@@ -1,5 +1,4 @@
 import {
-  addDays,
   compareByDate,
   countDaysBetween,
   createEmptyDayLog,
@@ -7,8 +6,11 @@ import {
   isNearbyStart,
   isPeriodOpen,
   type LocalDate,
+  listDates,
   type PeriodFlag,
 } from "@twotide/domain";
+
+import { MAX_TYPED_PERIOD_LENGTH } from "./importEntry";
 
 type BleedingRun = { firstLog: DayLog; lastLog: DayLog };
 
@@ -22,7 +24,9 @@ function isRunOpen({ firstLog, lastLog }: BleedingRun, date: LocalDate): boolean
 function belongsToRun(run: BleedingRun, { date, periodFlag }: DayLog): boolean {
   // An explicit start holds, unless its range overlaps or touches the previous one.
   if (periodFlag === "start") return countDaysBetween(run.lastLog.date, date) === 1;
-  return isNearbyStart(run.firstLog.date, date) || isRunOpen(run, date);
+  const isExplicitEnd =
+    periodFlag === "end" && countDaysBetween(run.firstLog.date, date) < MAX_TYPED_PERIOD_LENGTH;
+  return isExplicitEnd || isNearbyStart(run.firstLog.date, date) || isRunOpen(run, date);
 }
 
 function hasEnded(run: BleedingRun, today: LocalDate): boolean {
@@ -45,9 +49,11 @@ export function inferPeriodMarks(dayLogs: DayLog[], today: LocalDate): DayLog[] 
     if (dayLog.periodFlag === "none" && dayLog.flow === null) continue;
     const run = runs.at(-1);
     if (run && belongsToRun(run, dayLog)) {
-      // Without a mark on the day before, analysis would expire the period and ignore this day.
-      if (!isRunOpen(run, dayLog.date)) markDate(addDays(dayLog.date, -1), "ongoing");
-      markDate(dayLog.date, "ongoing");
+      // Without marks on the days between, analysis would expire the period and ignore this day.
+      const ongoingDates = isRunOpen(run, dayLog.date)
+        ? [dayLog.date]
+        : listDates(run.lastLog.date, dayLog.date).slice(1);
+      for (const date of ongoingDates) markDate(date, "ongoing");
       run.lastLog = dayLog;
     } else {
       runs.push({ firstLog: dayLog, lastLog: dayLog });

@@ -30,7 +30,7 @@ function parseJsonFile(text: string, today: LocalDate): ParseResult {
   return parseJsonExport(json, today) ?? refuseFile("unknownFormat");
 }
 
-/** `text` comes from a non-fatal UTF-8 decoder, so another encoding shows as U+FFFD or NUL. */
+/** An encoding other than UTF-8 shows in `text` as U+FFFD or NUL. */
 export function parseImportFile({
   text,
   today,

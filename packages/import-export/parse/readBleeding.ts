@@ -6,10 +6,8 @@ const DASHES_ONLY = /^[\s\p{Pd}]+$/u;
 const FLOW_QUALIFIER = /\b(flow|flujo)\b/i;
 
 const findBleedingLevel = createTermLookup([
-  [
-    "none",
-    "no n none false na falso ninguno nada 없음 아니요 아니오 なし 無し 無 いいえ 无 否 没有",
-  ],
+  ["none", "no n none false na × falso ninguno nada"],
+  ["none", "없음 아니요 아니오 なし 無し 無 いいえ 无 否 没有"],
   ["unrated", "yes y true x o period ongoing ✓ ✔ ✔️ ✅ √ ○ 〇 ◯ ● sí verdadero regla"],
   ["unrated", "예 네 있음 생리 あり 有り はい 生理 有 是 月经"],
   ["start", "start started inicio 시작 開始 开始"],

@@ -1,26 +1,29 @@
 import type { LocalDate } from "@twotide/domain";
 
-export type SkipReason =
+/** In the order that the preview lists them. */
+export const SKIP_REASONS = [
   // Faults that the user can correct in the file.
-  | "invalidDate"
-  | "invalidEndDate"
-  | "invalidValue"
+  "invalidDate",
+  "invalidEndDate",
+  "invalidValue",
   // Readable records that a DayLog cannot hold.
-  | "futureDate"
-  | "excludedBleeding"
-  | "secondValue"
-  | "noteTooLong"
+  "futureDate",
+  "excludedBleeding",
+  "secondValue",
+  "noteTooLong",
   // Record types without a DayLog field.
-  | "sex"
-  | "temperature"
-  | "weight"
-  | "cervicalFluid"
-  | "contraception"
-  | "otherRecord"
+  "sex",
+  "temperature",
+  "weight",
+  "cervicalFluid",
+  "contraception",
+  "otherRecord",
   // Added by planImport.
-  | "alreadyLogged"
-  | "conflictingNote"
-  | "anniversaryLimit";
+  "alreadyLogged",
+  "conflictingNote",
+  "anniversaryLimit",
+] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
 
 /** One-based: `line` in a CSV file, `entryNumber` in the list of a JSON file. */
 export type EntryPosition = { line?: number; entryNumber?: number };

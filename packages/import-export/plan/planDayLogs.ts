@@ -5,7 +5,7 @@ import {
   diffDayLogs,
   findDayLog,
   type LocalDate,
-  listDates,
+  listPeriodDates,
   type Period,
 } from "@twotide/domain";
 
@@ -18,7 +18,7 @@ type PeriodMark = Pick<DayLog, "periodFlag" | "isOneDayPeriod">;
 const NO_PERIOD_MARK: PeriodMark = { periodFlag: "none", isOneDayPeriod: false };
 
 function collectPeriodDates(periods: Period[]): Set<LocalDate> {
-  return new Set(periods.flatMap((period) => listDates(period.startDate, period.lastMarkedDate)));
+  return new Set(periods.flatMap(listPeriodDates));
 }
 
 /** The three exercise fields describe one activity, so they are never mixed between two logs. */

@@ -8,7 +8,7 @@ import {
 } from "@twotide/domain";
 
 import type { ImportSource, ParsedFile } from "../parse/parseResult";
-import type { SkippedEntry, SkipReason } from "../parse/skippedEntry";
+import { SKIP_REASONS, type SkippedEntry, type SkipReason } from "../parse/skippedEntry";
 import type { TrackerRecords } from "../twotide/jsonExport";
 import { planAnniversaries } from "./planAnniversaries";
 import { planCycleSettings } from "./planCycleSettings";
@@ -29,7 +29,6 @@ export type ImportPreview = {
   /** `null` when no day changes. */
   dateRange: { startDate: LocalDate; endDate: LocalDate } | null;
   skippedCount: number;
-  /** Largest first. */
   skippedGroups: SkippedGroup[];
   periodConflicts: PeriodConflict[];
 };
@@ -44,13 +43,10 @@ export type ImportPlan = {
 };
 
 function groupByReason(skippedEntries: SkippedEntry[]): SkippedGroup[] {
-  const reasons = new Set(skippedEntries.map(({ reason }) => reason));
-  return [...reasons]
-    .map((reason) => ({
-      reason,
-      entries: skippedEntries.filter((entry) => entry.reason === reason),
-    }))
-    .sort((left, right) => right.entries.length - left.entries.length);
+  return SKIP_REASONS.map((reason) => ({
+    reason,
+    entries: skippedEntries.filter((entry) => entry.reason === reason),
+  })).filter(({ entries }) => entries.length > 0);
 }
 
 function countChanges(

@@ -35,12 +35,12 @@ describe("preview", () => {
     });
   });
 
-  it("groups skipped entries by reason, largest group first", () => {
+  it("groups skipped entries by reason, correctable faults first", () => {
     const { preview } = planText("Date,Flow,Weight\n2026-03-01,teal,61\n2026-03-02,,62");
 
     expect(preview.skippedGroups.map(({ reason, entries }) => [reason, entries.length])).toEqual([
-      ["weight", 2],
       ["invalidValue", 1],
+      ["weight", 2],
     ]);
   });
 });

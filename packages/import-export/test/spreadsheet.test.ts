@@ -47,6 +47,29 @@ describe("a row per day", () => {
     ]);
   });
 
+  it.each([
+    ["X", ""],
+    ["O", "X"],
+    ["○", "×"],
+    ["√", "x"],
+  ])("reads %j as a period day and %j as none", (yesMark, noMark) => {
+    const result = parseText(`Date,Period\n2026-03-01,${yesMark}\n2026-03-02,${noMark}`);
+
+    expect(result).toMatchObject({ dayLogs: [{ date: "2026-03-01" }], skippedEntries: [] });
+  });
+
+  it("pairs an end mark with a start more than 10 days earlier", () => {
+    const result = parseText("Date,Period\n2026-03-01,start\n2026-03-14,end");
+
+    expect(listPeriodBounds(result)).toEqual([["2026-03-01", "2026-03-14"]]);
+  });
+
+  it("dates a form response by its Date, not its Timestamp", () => {
+    const result = parseText("Timestamp,Date,Flow\n2026-03-09 10:00,2026-03-01,light");
+
+    expect(result.dayLogs).toMatchObject([{ date: "2026-03-01" }]);
+  });
+
   it.each(["?", "-1", "1.5", "4"])("reports the flow %s", (flow) => {
     expect(parseText(`Date,Flow\n2026-03-01,${flow}`).skippedEntries).toMatchObject([
       { reason: "invalidValue" },
@@ -125,7 +148,16 @@ describe("a row per period", () => {
     expect(listPeriodBounds(result)).toEqual([["2026-03-01", "2026-03-08"]]);
   });
 
-  it.each(["soon", "2026-02-27", "2026-09-05"])(
+  it("keeps every start when the rows span whole cycles", () => {
+    const result = parseText("Start,End\n2026-03-01,2026-03-28\n2026-03-29,2026-04-25");
+
+    expect(listPeriodBounds(result)).toEqual([
+      ["2026-03-01", null],
+      ["2026-03-29", null],
+    ]);
+  });
+
+  it.each(["soon", "2026-02-27", "2026-04-05"])(
     "keeps the start and reports the end %s",
     (value) => {
       expect(parseText(`Start,End\n2026-03-01,${value}`)).toMatchObject({

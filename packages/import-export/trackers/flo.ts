@@ -1,3 +1,4 @@
+import { MAX_CYCLE_LENGTH } from "@twotide/domain";
 import * as z from "zod";
 
 import { type ImportEntry, listPeriodEntries } from "../parse/importEntry";
@@ -30,6 +31,13 @@ const eventSchema = z.object({
 
 const noteSchema = z.object({ date: trackerDateSchema, text: z.string() });
 
+function readCycles(cycles: z.infer<typeof listSchema>): ImportEntry[] {
+  return readJsonList(cycles, cycleSchema, (cycle, position) => {
+    const origin = { position, date: cycle.period_start_date };
+    return listPeriodEntries(origin, cycle.period_end_date ?? "", MAX_CYCLE_LENGTH);
+  });
+}
+
 function readEvents(events: z.infer<typeof listSchema>): ImportEntry[] {
   return readJsonList(events, eventSchema, (event, position) => {
     const origin = { position, date: event.local_date || event.date || "" };
@@ -52,9 +60,7 @@ export function readFloEntries(json: unknown): ImportEntry[] | null {
 
   const { cycles, notes, point_events_manual_v2: events, ...otherData } = file.operationalData;
   return [
-    ...readJsonList(cycles, cycleSchema, (cycle, position) =>
-      listPeriodEntries({ position, date: cycle.period_start_date }, cycle.period_end_date ?? ""),
-    ),
+    ...readCycles(cycles),
     ...readEvents(events),
     ...readEvents(file.pointEventsManualData?.point_events_manual_v2),
     ...readJsonList(notes, noteSchema, ({ date, text }, position) => [
