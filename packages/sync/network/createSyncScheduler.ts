@@ -1,6 +1,7 @@
 import { ApiError } from "@twotide/contracts";
 import { MINUTE_MS } from "@twotide/domain";
 
+import { isRejectionError } from "./apiErrors";
 import { pullDayLogPage, pullSettings } from "./pullChanges";
 import { replayQueue } from "./replayQueue";
 import type { SyncContext } from "./syncContext";
@@ -60,6 +61,8 @@ export function createSyncScheduler(context: SyncContext): SyncScheduler {
       failureCount = 0;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+      // A rejected restriction or pull stops the sync although the server answers.
+      if (isRejectionError(error)) replica.updateState({ connectionStatus: "serverError" });
       if (!connection.isClosed()) scheduleRetry(error);
     }
   }

@@ -1,13 +1,17 @@
+import { combineLogEdits } from "../queue/combineLogEdits";
 import { omitSupersededFields } from "../queue/omitSupersededFields";
 import { isLogEdit, type QueuedLogEdit } from "../queue/queuedEdit";
 import { upsertDayLogs } from "../replica/dayLogsByMonth";
 import { isRejectionError } from "./apiErrors";
 import type { SyncContext } from "./syncContext";
 
+/** A date has one rejected edit, so that a retry cannot restore a draft or a corrected tap. */
 function moveToRejectedEdits({ replica, queue }: SyncContext, edit: QueuedLogEdit): Promise<void> {
-  // A restart can replay an edit that is already in the list.
-  const otherEdits = replica.getData().rejectedEdits.filter(({ id }) => id !== edit.id);
-  return queue.removeEdits([edit], { rejectedEdits: [...otherEdits, edit] });
+  const { rejectedEdits } = replica.getData();
+  const earlierEdits = rejectedEdits.filter(({ date }) => date === edit.date);
+  const otherEdits = rejectedEdits.filter(({ date }) => date !== edit.date);
+  const combinedEdit = [...earlierEdits, edit].reduce(combineLogEdits);
+  return queue.removeEdits([edit], { rejectedEdits: [...otherEdits, combinedEdit] });
 }
 
 /**

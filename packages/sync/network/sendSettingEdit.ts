@@ -1,22 +1,37 @@
+import type { LocalDate, SharingSettings } from "@twotide/domain";
+
 import { isRestriction, type QueuedSettingEdit } from "../queue/queuedEdit";
 import { removeAnniversary, upsertAnniversary } from "../replica/anniversaryList";
 import type { LocalData } from "../replica/localData";
 import { isRejectionError } from "./apiErrors";
 import type { SyncContext } from "./syncContext";
 
+async function requestHide(
+  { api, replica }: SyncContext,
+  hideDate: LocalDate,
+  timeZone: string,
+): Promise<SharingSettings> {
+  try {
+    return await api.putSharing({ hideDate, timeZone });
+  } catch (error) {
+    if (!isRejectionError(error)) throw error;
+    // A `timeZone` that the server does not know would otherwise block the queue forever.
+    return api.putSharing({ hideDate, timeZone: replica.getData().account.user.timeZone });
+  }
+}
+
 /** Returns the part of the snapshot that the server confirmed. */
 async function requestChange(
-  { api, replica }: SyncContext,
+  context: SyncContext,
   edit: QueuedSettingEdit,
 ): Promise<Partial<LocalData>> {
+  const { api, replica } = context;
   const { account, anniversaries, cursor } = replica.getData();
   switch (edit.type) {
     case "disableSharing":
       return { sharingSettings: await api.putSharing({ [edit.category]: false }) };
     case "hideDate":
-      return {
-        sharingSettings: await api.putSharing({ hideDate: edit.date, timeZone: edit.timeZone }),
-      };
+      return { sharingSettings: await requestHide(context, edit.date, edit.timeZone) };
     case "updateCycleSettings":
       return {
         cycleSettings: await api.putCycleSettings({

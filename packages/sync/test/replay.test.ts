@@ -80,6 +80,30 @@ describe("a rejected log edit", () => {
     expect(device.getState().rejectedEdits).toEqual([]);
   });
 
+  it("combines the edits of its date", async ({ device }) => {
+    await device.editDayLog(FUTURE_DATE, { mood: "down", symptoms: { cramps: "mild" } });
+    await device.editDayLog(FUTURE_DATE, { mood: "good", symptoms: { acne: "mild" } });
+
+    await device.syncOnline();
+
+    expect(device.getState().rejectedEdits).toMatchObject([
+      { changedFields: { mood: "good", symptoms: { cramps: "mild", acne: "mild" } } },
+    ]);
+  });
+
+  it("is retried with only the final text of a note", async ({ server, tracker, device }) => {
+    await device.editDayLog(FUTURE_DATE, { notes: "Draft" });
+    await device.editDayLog(FUTURE_DATE, { notes: "Final" });
+    await device.syncOnline();
+    server.clock.advanceTime(30 * DAY_MS);
+
+    await device.store.retryRejectedEdit(device.getState().rejectedEdits[0].id);
+    await device.syncOnline();
+
+    const { dayLogs } = await tracker.getDayLogs();
+    expect(dayLogs).toMatchObject([{ notes: "Final", conflictingNotes: [] }]);
+  });
+
   it("can be discarded", async ({ device }) => {
     const { id } = await createRejectedEdit(device);
 
