@@ -1,4 +1,9 @@
-import { focusManager, type QueryClient } from "@tanstack/react-query";
+import {
+  focusManager,
+  type MutationCacheNotifyEvent,
+  type QueryCacheNotifyEvent,
+  type QueryClient,
+} from "@tanstack/react-query";
 import { type Clock, MINUTE_MS } from "@twotide/domain";
 import type { SyncStore } from "@twotide/sync";
 
@@ -16,7 +21,9 @@ export function watchLinkCache({ queryClient, syncStore, clock }: WatchOptions):
     pruneLinkCache(queryClient, syncStore.state.getState(), clock);
   }
 
-  function handleError(error: unknown): void {
+  function purgeWhenForbidden(event: QueryCacheNotifyEvent | MutationCacheNotifyEvent): void {
+    if (event.type !== "updated" || event.action.type !== "error") return;
+    const { error } = event.action;
     if (!isForbiddenError(error)) return;
     purgeLinkData(queryClient, error);
     // The next refused request repeats a failed refresh.
@@ -28,14 +35,8 @@ export function watchLinkCache({ queryClient, syncStore, clock }: WatchOptions):
   const unsubscribeFunctions = [
     syncStore.state.subscribe(pruneCache),
     focusManager.subscribe(pruneCache),
-    queryClient.getQueryCache().subscribe((event) => {
-      if (event.type === "updated" && event.action.type === "error")
-        handleError(event.action.error);
-    }),
-    queryClient.getMutationCache().subscribe((event) => {
-      if (event.type === "updated" && event.action.type === "error")
-        handleError(event.action.error);
-    }),
+    queryClient.getQueryCache().subscribe(purgeWhenForbidden),
+    queryClient.getMutationCache().subscribe(purgeWhenForbidden),
   ];
 
   return () => {

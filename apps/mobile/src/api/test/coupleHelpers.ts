@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import { waitFor } from "@testing-library/react-native";
 import { ApiError } from "@twotide/contracts";
 
 import { createAccounts, putDayLogs, TODAY } from "../../../test/testApi";
@@ -24,28 +23,23 @@ export async function getSharedDay(partner) {
   return (await partner.api.getSharedToday()).sharedDay;
 }
 
-export async function resumeApp(phone) {
-  await phone.setAppState("background");
-  await phone.setAppState("active");
-}
-
-export function getStoredText(phone) {
-  return [...phone.storedValues.values()].join();
-}
-
-export function waitUntilStored(phone, text) {
-  return waitFor(() => expect(getStoredText(phone)).toContain(text));
-}
-
-/** The next POST to `path` reaches the server, and the phone goes offline before the response. */
-export function dropNextResponse(phone, path) {
-  const { http } = phone.services;
-  const { sendRequest } = http;
-  http.sendRequest = async (request, token) => {
-    const response = await sendRequest(request, token);
-    if (request.method !== "POST" || request.path !== path) return response;
-    http.sendRequest = sendRequest;
+/** The next request to `route` reaches the server, and the phone goes offline before the response. */
+export function dropNextResponse(phone, route) {
+  const stopIntercepting = phone.interceptRequests(route, async (forwardRequest) => {
+    stopIntercepting();
+    const response = forwardRequest();
     phone.isOnline = false;
+    await response;
     throw new ApiError(null);
-  };
+  });
+}
+
+/** Requests to `route` never settle. */
+export function stallRequests(phone, route) {
+  phone.interceptRequests(route, () => new Promise(() => undefined));
+}
+
+/** Requests to `route` get no response until the returned function is called. */
+export function failRequests(phone, route) {
+  return phone.interceptRequests(route, () => Promise.reject(new ApiError(null)));
 }

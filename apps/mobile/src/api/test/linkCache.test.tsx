@@ -1,15 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { ApiError } from "@twotide/contracts";
 
-import { launchSignedIn, openTab, restartApp, typeText } from "../../../test/launchApp";
-import { createAccounts, devClient } from "../../../test/testApi";
 import {
-  createCouple,
-  getStoredText,
-  postMessage,
-  resumeApp,
+  launchSignedIn,
+  openTab,
+  restartApp,
+  typeText,
   waitUntilStored,
-} from "./coupleHelpers";
+} from "../../../test/launchApp";
+import { createAccounts, devClient } from "../../../test/testApi";
+import { createCouple, failRequests, postMessage } from "./coupleHelpers";
 
 const CARD_OR_THREAD = /drained|Ginger tea/;
 const NEXT_MORNING = "2027-03-25T08:00:00.000Z";
@@ -30,7 +29,7 @@ async function restartOffline(phone, now = phone.now) {
 }
 
 async function expectPurged(phone) {
-  await waitFor(() => expect(getStoredText(phone)).not.toMatch(CARD_OR_THREAD));
+  await waitFor(() => expect(phone.getStoredText()).not.toMatch(CARD_OR_THREAD));
   await waitFor(() => expect(screen.queryByText("Feeling drained")).not.toBeOnTheScreen());
 }
 
@@ -68,7 +67,7 @@ describe("the card and the thread are purged", () => {
     const { phone } = await launchWithCachedData();
     await restartOffline(phone, NEXT_MORNING);
     await waitUntilStored(phone, '"status":"error"');
-    expect(getStoredText(phone)).toMatch(CARD_OR_THREAD);
+    expect(phone.getStoredText()).toMatch(CARD_OR_THREAD);
 
     await restartOffline(phone, ONE_DAY_LATER);
 
@@ -79,7 +78,7 @@ describe("the card and the thread are purged", () => {
     const { phone } = await launchWithCachedData();
     Object.assign(phone, { isOnline: false, now: ONE_DAY_LATER });
 
-    await resumeApp(phone);
+    await phone.resumeApp();
 
     await expectPurged(phone);
   });
@@ -88,21 +87,17 @@ describe("the card and the thread are purged", () => {
     const { partner, phone } = await launchWithCachedData();
     await partner.api.signOut();
 
-    await resumeApp(phone);
+    await phone.resumeApp();
 
     await expectPurged(phone);
   });
 
   it("on 403, even when the account cannot be refreshed", async () => {
     const { tracker, phone } = await launchWithCachedData();
-    const { sendRequest } = phone.services.http;
-    phone.services.http.sendRequest = (request, token) =>
-      request.path === "/account"
-        ? Promise.reject(new ApiError(null))
-        : sendRequest(request, token);
+    failRequests(phone, "GET /account");
     await tracker.api.endLink();
 
-    await resumeApp(phone);
+    await phone.resumeApp();
 
     await expectPurged(phone);
   });
@@ -135,7 +130,7 @@ it("deletes a draft when the link ends", async () => {
   await waitUntilStored(phone, "Half a thought");
 
   await tracker.api.endLink();
-  await resumeApp(phone);
+  await phone.resumeApp();
 
-  await waitFor(() => expect(getStoredText(phone)).not.toContain("Half a thought"));
+  await waitFor(() => expect(phone.getStoredText()).not.toContain("Half a thought"));
 });

@@ -1,4 +1,4 @@
-import { ANY_DAY_SUGGESTION_IDS, type LocalDate, type SharedDay } from "@twotide/domain";
+import { ANY_DAY_SUGGESTION_IDS } from "@twotide/domain";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import HandHeart from "lucide-react-native/icons/hand-heart";
@@ -8,6 +8,7 @@ import { View } from "react-native";
 import Animated, { FadeIn, ZoomIn } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
+import { useLinkedName } from "../../hooks/useLinkedName";
 import { useTheme } from "../../theme/ThemeContext";
 import { ANIMATION_DURATION_MS } from "../../theme/tokens";
 import { Button } from "../common/Button";
@@ -15,7 +16,7 @@ import { ButtonRow } from "../common/ButtonRow";
 import { Icon } from "../common/Icon";
 import { Tag } from "../common/Tag";
 import { Text } from "../common/Text";
-import { useSuggestionCard } from "./useSuggestionCard";
+import { type SuggestionCardProps, useSuggestionCard } from "./useSuggestionCard";
 
 function TideBackground(): ReactNode {
   const { colors } = useTheme();
@@ -31,6 +32,7 @@ function TideBackground(): ReactNode {
 
 function DoneMark(): ReactNode {
   const { t } = useTranslation("partnerHome");
+  const name = useLinkedName();
   return (
     <View accessible className="min-h-[52px] flex-row items-center gap-2.5">
       <Animated.View entering={ZoomIn.duration(ANIMATION_DURATION_MS)}>
@@ -38,18 +40,22 @@ function DoneMark(): ReactNode {
           <Icon icon={Check} color="accent" />
         </View>
       </Animated.View>
-      <Text variant="label" weight="semibold" color="onAccent" className="shrink">
-        {t("coaching.done")}
-      </Text>
+      <View className="shrink">
+        <Text variant="label" weight="semibold" color="onAccent">
+          {t("coaching.done")}
+        </Text>
+        <Text variant="caption" color="onAccent">
+          {t("coaching.doneDescription", { name })}
+        </Text>
+      </View>
     </View>
   );
 }
 
-type SuggestionCardProps = { sharedDay: SharedDay | null; date: LocalDate };
-
-export function SuggestionCard({ sharedDay, date }: SuggestionCardProps): ReactNode {
+export function SuggestionCard(props: SuggestionCardProps): ReactNode {
   const { t } = useTranslation(["partnerHome", "coaching"]);
-  const { suggestionId, status, markDone, showNextSuggestion } = useSuggestionCard(sharedDay, date);
+  const { suggestionId, isDone, hasFailed, markDone, showNextSuggestion } =
+    useSuggestionCard(props);
   const isForAnyDay = ANY_DAY_SUGGESTION_IDS.some((id) => id === suggestionId);
 
   return (
@@ -69,13 +75,13 @@ export function SuggestionCard({ sharedDay, date }: SuggestionCardProps): ReactN
           {t(`coaching:suggestions.${suggestionId}.reason`)}
         </Text>
       </Animated.View>
-      {status === "failed" && (
+      {hasFailed && (
         <View className="items-start pb-1">
           <Tag tone="warning" icon={CircleAlert} label={t("coaching.notSent")} />
         </View>
       )}
       <ButtonRow>
-        {status === "done" ? (
+        {isDone ? (
           <DoneMark />
         ) : (
           <Button

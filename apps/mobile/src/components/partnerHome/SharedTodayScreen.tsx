@@ -1,18 +1,17 @@
 import { isNetworkError } from "@twotide/contracts";
+import { listSuggestions } from "@twotide/domain";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl } from "react-native";
 
 import { useRefreshLinkData } from "../../api/useLinkQuery";
 import { useSharedToday } from "../../api/useSharedToday";
 import { useToday } from "../../contexts/ClockContext";
 import { useLocale } from "../../contexts/LocaleContext";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { usePolling } from "../../hooks/usePolling";
-import { useTheme } from "../../theme/ThemeContext";
 import { SuggestionCard } from "../coaching/SuggestionCard";
 import { Banner } from "../common/Banner";
+import { PullToRefresh } from "../common/PullToRefresh";
 import { QueryFallback } from "../common/QueryFallback";
 import { Screen } from "../common/Screen";
 import { SharedDayCard } from "../sharedDay/SharedDayCard";
@@ -24,30 +23,19 @@ import { ShortcutRows } from "./ShortcutRows";
 /** The partner's Home while linked and entitled. */
 export function SharedTodayScreen({ trackerName }: { trackerName: string }): ReactNode {
   const { t } = useTranslation("partnerHome");
-  const { colors } = useTheme();
   const { formatDate } = useLocale();
   const today = useToday();
   const { query, isOutdated, sharedDay } = useSharedToday();
   const refreshLinkData = useRefreshLinkData();
-  const pullRefresh = useAsyncAction(refreshLinkData);
   usePolling(refreshLinkData);
 
   const { data } = query;
   const cardDate = data?.date ?? today;
   const suggestionDate = isOutdated ? today : cardDate;
+  const suggestionIds = listSuggestions({ sharedDay, date: suggestionDate });
 
   return (
-    <Screen
-      refreshControl={
-        <RefreshControl
-          refreshing={pullRefresh.isPending}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-          onRefresh={pullRefresh.runAction}
-        />
-      }
-    >
+    <Screen refreshControl={<PullToRefresh onRefresh={refreshLinkData} />}>
       <PartnerHomeHeader
         title={isOutdated ? trackerName : t("title", { name: trackerName })}
         date={cardDate}
@@ -66,7 +54,11 @@ export function SharedTodayScreen({ trackerName }: { trackerName: string }): Rea
             isOutdated={isOutdated}
             lastUpdatedAt={query.isError ? data.fetchedAt : undefined}
           />
-          <SuggestionCard key={suggestionDate} sharedDay={sharedDay} date={suggestionDate} />
+          <SuggestionCard
+            key={[suggestionDate, ...suggestionIds].join()}
+            suggestionIds={suggestionIds}
+            date={suggestionDate}
+          />
           <SharedPatternAlerts sharedDay={sharedDay} date={cardDate} />
           <ShortcutRows />
         </>

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
+import { joinLabels } from "../../utils/joinLabels";
 import { MoodFace } from "../common/MoodFace";
 import { Text } from "../common/Text";
 import { TideIllustration } from "../common/TideIllustration";
@@ -24,7 +25,7 @@ export function SharedDayHeadline({ sharedDay }: { sharedDay: SharedDay }): Reac
   const [headline = t("card.genericTitle"), ...details] = [
     mood && t(`card.moods.${mood}`),
     periodDay ? t("records:periodDay", { day: periodDay }) : phaseLabel,
-    isPeriodNear && !isPeriod && t("card.periodNear"),
+    isPeriodNear && !isPeriod ? t("card.periodNear") : undefined,
   ].filter(Boolean);
 
   return (
@@ -38,7 +39,7 @@ export function SharedDayHeadline({ sharedDay }: { sharedDay: SharedDay }): Reac
         <Text role="heading" variant="headline">
           {headline}
         </Text>
-        {details.length > 0 && <Text color="textMuted">{details.join(" · ")}</Text>}
+        {details.length > 0 && <Text color="textMuted">{joinLabels(details)}</Text>}
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useLocale } from "../../contexts/LocaleContext";
+import { joinLabels } from "../../utils/joinLabels";
 import { getCravingLabel } from "../../utils/recordLabels";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
@@ -25,7 +26,7 @@ function FieldTile({ category, labels, note, isFullWidth = false }: Tile): React
           {t(`categories.${category}`)}
         </Text>
       </View>
-      {labels.length > 0 && <Text weight="semibold">{labels.join(" · ")}</Text>}
+      {labels.length > 0 && <Text weight="semibold">{joinLabels(labels)}</Text>}
       {note ? <Text>{note}</Text> : null}
     </View>
   );

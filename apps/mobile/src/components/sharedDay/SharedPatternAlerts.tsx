@@ -15,7 +15,7 @@ type SharedPatternAlertsProps = {
 };
 
 export function SharedPatternAlerts({ sharedDay, date }: SharedPatternAlertsProps): ReactNode {
-  const { t } = useTranslation(["partnerHome", "records"]);
+  const { t } = useTranslation(["partnerHome", "records", "coaching"]);
   const { formatDate } = useLocale();
 
   function getAlertTitle(symptomId: SymptomId, expectedDate: LocalDate): string {
@@ -34,7 +34,7 @@ export function SharedPatternAlerts({ sharedDay, date }: SharedPatternAlertsProp
           isProminent
           leading={<IconTile icon={Repeat} tone="warning" />}
           title={getAlertTitle(symptomId, expectedDate)}
-          subtitle={t("alert.basis")}
+          subtitle={t(`coaching:alertTips.${symptomId}`)}
         />
       ))}
     </RowGroup>
