@@ -34,8 +34,11 @@ export function useLinkScreen(): LinkScreenState {
     isPending,
     errorMessage: getErrorMessage(),
     changeCode: (text) => {
+      // A refused code fills the field, so text that is typed or pasted after it replaces it.
+      const isAppended = error !== null && text.startsWith(code);
+      const newText = isAppended ? text.slice(code.length) : text;
       // The shared invitation starts with the code, so pasting all of it also works.
-      setCode(normalizeLinkCode(text).slice(0, LINK_CODE_LENGTH));
+      setCode(normalizeLinkCode(newText).slice(0, LINK_CODE_LENGTH));
       clearError();
     },
     submitCode: () => {
