@@ -27,7 +27,9 @@ export const OPENER_IDS_BY_ROLE = {
     "needQuietTime",
     "canYouHandleDinner",
     "stayInTonight",
+    "walkLater",
     "callMe",
+    "thinkingOfYou",
     "loveYou",
   ],
 } as const satisfies Record<Role, readonly string[]>;

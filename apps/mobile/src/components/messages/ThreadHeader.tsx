@@ -21,7 +21,12 @@ export function ThreadHeader({ leading }: { leading?: ReactNode }): ReactNode {
       <View className="max-w-full flex-row items-center gap-3">
         {leading}
         {name ? <Avatar name={name} userRole={linkedRole} size={44} /> : null}
-        <Text role="heading" variant="title" numberOfLines={1} className="shrink">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          className={name ? "shrink" : "shrink pl-1"}
+        >
           {name ?? t("tabs.messages")}
         </Text>
       </View>

@@ -1,11 +1,10 @@
 import type { CoachingDone, Message } from "@twotide/contracts";
 import { getDateInTimeZone, type LocalDate, MINUTE_MS } from "@twotide/domain";
 
+import type { MessageHistory } from "./messageHistory";
+
 /** A sender's messages that are at most this far apart share one time label. */
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
-
-/** Consecutive messages, newest first. */
-export type MessageHistory = { messages: Message[]; hasMore: boolean };
 
 export type MessageItem = {
   kind: "message";
@@ -43,21 +42,6 @@ function createEventItem(event: ThreadEvent, newerEvent: ThreadEvent | undefined
     message: event,
     status: "sent",
     isLastOfGroup: !isGroupContinued,
-  };
-}
-
-/** Keeps the messages of `history` that precede `latestPage`, unless a gap separates the two. */
-export function mergeLatestPage(
-  history: MessageHistory,
-  latestPage: MessageHistory,
-): MessageHistory {
-  const overlapIndex = history.messages.findIndex(
-    ({ id }) => id === latestPage.messages.at(-1)?.id,
-  );
-  if (overlapIndex === -1) return latestPage;
-  return {
-    messages: [...latestPage.messages, ...history.messages.slice(overlapIndex + 1)],
-    hasMore: history.hasMore,
   };
 }
 

@@ -1,8 +1,8 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useApi } from "../../contexts/SessionContext";
-import { type MessageHistory, mergeLatestPage } from "./threadItems";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { appendOlderPage, type MessageHistory, mergeLatestPage } from "./messageHistory";
 
 type MessageHistoryState = {
   history: MessageHistory;
@@ -24,25 +24,17 @@ export function useMessageHistory(latestPage: MessageHistory): MessageHistorySta
     setHistory(mergeLatestPage(history, latestPage));
   }
 
-  const olderPageRequest = useMutation({
-    mutationFn: (beforeId: string) => api.getMessages(beforeId),
-    gcTime: 0,
-    onSuccess: ({ messages, hasMore }, beforeId) =>
-      setHistory((currentHistory) =>
-        currentHistory.messages.at(-1)?.id === beforeId
-          ? { messages: [...currentHistory.messages, ...messages], hasMore }
-          : currentHistory,
-      ),
+  const olderPageRequest = useAsyncAction(async (beforeId: string) => {
+    const olderPage = await api.getMessages(beforeId);
+    setHistory((currentHistory) => appendOlderPage(currentHistory, olderPage, beforeId));
   });
 
   return {
     history,
-    hasOlderPageFailed: olderPageRequest.isError,
+    hasOlderPageFailed: olderPageRequest.error !== null,
     loadOlderPage: () => {
       const oldestMessage = history.messages.at(-1);
-      if (history.hasMore && oldestMessage && !olderPageRequest.isPending) {
-        olderPageRequest.mutate(oldestMessage.id);
-      }
+      if (history.hasMore && oldestMessage) void olderPageRequest.runAction(oldestMessage.id);
     },
   };
 }

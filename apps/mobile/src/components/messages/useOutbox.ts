@@ -48,7 +48,6 @@ export function useOutbox(linkId: string, sentMessages: Message[]): Outbox {
     mutationKey: [SEND_MUTATION_NAME],
     // Mutations of one scope run in turn, which keeps the order of messages.
     scope: { id: SEND_MUTATION_NAME },
-    gcTime: 0,
     mutationFn: ({ id, text, openerId }: Message) =>
       api.sendMessage({ id, text, openerId: openerId ?? undefined }),
     onMutate: (message) =>

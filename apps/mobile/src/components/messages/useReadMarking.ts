@@ -18,7 +18,6 @@ export function useReadMarking(latestPage: MessagesResponse): void {
 
   const { mutate: markRead } = useMutation({
     mutationFn: api.markMessagesRead,
-    gcTime: 0,
     onSuccess: () => updateLatestPage(() => ({ unreadCount: 0 })),
   });
 

@@ -1,11 +1,7 @@
-import { listThreadItems, mergeLatestPage } from "../threadItems";
+import { listThreadItems } from "../threadItems";
 
 function createMessage(id, sentAt = "2027-03-24T12:00:00Z") {
   return { id, senderId: "sender", text: id, openerId: null, sentAt };
-}
-
-function createPage(ids, hasMore) {
-  return { messages: ids.map((id) => createMessage(id)), hasMore };
 }
 
 function listIds(items) {
@@ -41,25 +37,10 @@ describe("listThreadItems", () => {
   });
 
   it("groups a sender's consecutive messages", () => {
-    const items = listThreadItems(createPage(["second", "first"], false), [], "UTC");
+    const history = { messages: [createMessage("second"), createMessage("first")], hasMore: false };
+
+    const items = listThreadItems(history, [], "UTC");
 
     expect(items.slice(0, 2)).toMatchObject([{ isLastOfGroup: true }, { isLastOfGroup: false }]);
-  });
-});
-
-describe("mergeLatestPage", () => {
-  it("keeps the messages that have left the latest page", () => {
-    const history = mergeLatestPage(
-      createPage(["3", "2", "1"], false),
-      createPage(["4", "3"], true),
-    );
-
-    expect(history).toEqual(createPage(["4", "3", "2", "1"], false));
-  });
-
-  it("drops a history that does not overlap the latest page", () => {
-    const history = mergeLatestPage(createPage(["2", "1"], false), createPage(["5", "4"], true));
-
-    expect(history).toEqual(createPage(["5", "4"], true));
   });
 });
