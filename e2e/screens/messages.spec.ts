@@ -42,16 +42,30 @@ test("writing, sending and failing", async ({ app, createAccounts, t }) => {
   await app.captureScreen("messages-failed-and-sending");
 });
 
+test("loading and timeout", async ({ app, createAccounts, t }) => {
+  const { partner } = await createAccounts("newCouple");
+  const stalledRoutes = [];
+  await app.page.route("**/messages", (route) => stalledRoutes.push(route));
+  await app.launchApp(partner);
+  await app.getText(t("partnerHome:card.emptyTitle")).waitFor();
+  await app.openTab(t("common:tabs.messages"));
+  await app.captureScreen("messages-loading");
+
+  await Promise.all(stalledRoutes.map((route) => route.abort()));
+  await app.getText(t("common:errors.networkTitle")).waitFor();
+  await app.captureScreen("messages-timeout", { isFullHeight: true });
+});
+
 test("messages without a subscription or a link", async ({ app, createAccounts, t }) => {
   const { tracker, partner } = await createAccounts("expiredCouple");
   await app.launchApp(partner);
   await app.openTab(t("common:tabs.messages"));
   await app.getText(t("messages:locked.title")).waitFor();
-  await app.captureScreen("messages-locked");
+  await app.captureScreen("messages-locked", { isFullHeight: true });
 
   await tracker.api.endLink();
   await app.openTab(t("common:tabs.today"));
   await app.openTab(t("common:tabs.messages"));
   await app.getText(t("messages:unlinked.title")).waitFor();
-  await app.captureScreen("messages-unlinked");
+  await app.captureScreen("messages-unlinked", { isFullHeight: true });
 });

@@ -1,3 +1,7 @@
+import { randomUUID } from "node:crypto";
+
+import { MAX_NOTES_LENGTH } from "@twotide/domain";
+
 import { test } from "../support/fixtures";
 
 const NOTE_TEXT = "Pick up soup on the way home, and move Friday’s dinner to next week.";
@@ -47,6 +51,18 @@ test("note editor", async ({ app, createAccounts, t }) => {
 
   await app.pressButton(t("notes:editor.delete"));
   await app.captureScreen("notes-deleted");
+});
+
+test("a note of the maximum length", async ({ app, createAccounts, t }) => {
+  const { partner } = await createAccounts("unlinkedPartner");
+  const text = `${NOTE_TEXT} `.repeat(30).slice(0, MAX_NOTES_LENGTH);
+  await partner.api.createPartnerNote({ id: randomUUID(), date: "2026-09-30", text });
+  await openNotes(app, partner, t);
+  await app.getText(t("notes:sections.earlier")).waitFor();
+  await app.captureScreen("notes-long");
+
+  await app.getText(text).click();
+  await app.captureScreen("notes-editor-long");
 });
 
 test("notes without a connection", async ({ app, createAccounts, t }) => {

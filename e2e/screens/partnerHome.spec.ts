@@ -1,10 +1,14 @@
+import { expect } from "@playwright/test";
+
 import { TODAY } from "../support/appDriver";
 import { putDayLogs, test } from "../support/fixtures";
 
-const NEXT_MORNING = "2027-03-25T08:00:00.000Z";
+const TOMORROW = "2027-03-25";
+const NEXT_MORNING = `${TOMORROW}T08:00:00.000Z`;
+const LONG_NAME = "María de los Ángeles Montserrat";
 
 const PERIOD_DAY_LOG = {
-  periodFlag: "start",
+  periodFlag: "ongoing",
   mood: "drained",
   symptoms: { cramps: "severe", backPain: "moderate" },
   sleepHours: 6.5,
@@ -12,9 +16,11 @@ const PERIOD_DAY_LOG = {
   cravings: ["chocolate"],
 };
 
-test("partner home @main", async ({ app, createAccounts, t }) => {
+test("partner home @main", async ({ app, createAccounts, devClient, t }) => {
   const { tracker, partner } = await createAccounts("newCouple");
-  await putDayLogs(tracker, { [TODAY]: PERIOD_DAY_LOG });
+  await putDayLogs(tracker, { [TODAY]: { periodFlag: "start" }, [TOMORROW]: PERIOD_DAY_LOG });
+  await devClient.setClock(NEXT_MORNING);
+  await app.page.clock.setSystemTime(NEXT_MORNING);
 
   await app.launchApp(partner);
 
@@ -62,7 +68,7 @@ test("from linking to the end of the link", async ({ app, createAccounts, t }) =
   await app.typeText(codeLabel, "k7m4qx");
   await app.pressButton(t("partnerHome:link.submit"));
   await app.getText(t("partnerHome:link.invalidCode")).waitFor();
-  await app.captureScreen("partner-link-invalid");
+  await app.captureScreen("partner-link-invalid", { isFullHeight: true });
 
   await app.typeText(codeLabel, (await tracker.api.createLinkCode()).code);
   await app.pressButton(t("partnerHome:link.submit"));
@@ -77,7 +83,37 @@ test("from linking to the end of the link", async ({ app, createAccounts, t }) =
   await tracker.api.endLink();
   await app.setNetworkStatus("online");
   await app.getText(t("partnerHome:link.endedTitle")).waitFor();
-  await app.captureScreen("partner-link-ended");
+  await app.captureScreen("partner-link-ended", { isFullHeight: true });
+});
+
+test("a visible card is emptied by Hide today", async ({ app, createAccounts, t }) => {
+  const { tracker, partner } = await createAccounts("couple");
+  await app.launchApp(partner);
+  await app.getText(t("records:categories.sleep")).waitFor();
+
+  await tracker.api.putSharing({ hideDate: TODAY, timeZone: "UTC" });
+
+  // Each attempt advances the clock to the next poll.
+  await expect(async () => {
+    await app.page.clock.fastForward("00:10");
+    await app.getText(t("partnerHome:card.emptyTitle")).waitFor({ timeout: 2000 });
+  }).toPass();
+  await app.captureScreen("partner-home-nothing-shared");
+});
+
+test("a long name on the partner's tabs", async ({ app, createAccounts, t }) => {
+  const { tracker, partner } = await createAccounts("couple");
+  await tracker.api.updateProfile({ displayName: LONG_NAME });
+  await app.launchApp(partner);
+  await app.pressButton(t("partnerHome:coaching.markDone"));
+  await app.captureScreen("partner-home-long-name", { isFullHeight: true });
+
+  await app.openTab(t("common:tabs.guide"));
+  await app.captureScreen("guide-long-name");
+
+  await app.openTab(t("common:tabs.messages"));
+  await app.getText(t("openers:dinnerIsOnMe")).waitFor();
+  await app.captureScreen("messages-long-name");
 });
 
 test("loading and timeout", async ({ app, createAccounts, t }) => {
@@ -99,5 +135,5 @@ test("partner home after expiry", async ({ app, createAccounts, t }) => {
   await app.launchApp(partner);
 
   await app.getText(t("partnerHome:locked.title")).waitFor();
-  await app.captureScreen("partner-home-locked");
+  await app.captureScreen("partner-home-locked", { isFullHeight: true });
 });

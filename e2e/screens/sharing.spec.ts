@@ -1,7 +1,7 @@
 import { TODAY } from "../support/appDriver";
 import { putDayLogs, test } from "../support/fixtures";
 
-const name = "Jun";
+const AFTER_CODE_EXPIRY = `${TODAY}T20:05:00.000Z`;
 
 test("sharing with a linked partner @main", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("couple");
@@ -29,6 +29,35 @@ test("invitation", async ({ app, createAccounts, t }) => {
   await partner.api.joinLink((await tracker.api.getPendingLink()).linkCode.code);
   await app.getText(t("partnerHome:card.emptyTitle")).waitFor();
   await app.captureScreen("sharing-joined");
+});
+
+test("an expired code without a connection", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await tracker.api.createLinkCode();
+  await app.page.clock.setSystemTime(AFTER_CODE_EXPIRY);
+  await app.launchApp(tracker);
+  await app.openTab(t("common:tabs.partner"));
+  await app.getText(t("sharing:invitation.expired")).waitFor();
+
+  await app.setNetworkStatus("offline");
+  await app.pressButton(t("sharing:invitation.create"));
+
+  await app.getText(t("common:errors.network")).waitFor();
+  await app.captureScreen("sharing-code-expired-offline");
+});
+
+test("the preview while loading and after a timeout", async ({ app, createAccounts, t }) => {
+  const { tracker, partner } = await createAccounts("newCouple");
+  await partner.api.updateProfile({ displayName: "Maximiliano Alejandro de Jesús" });
+  const stalledRoutes = [];
+  await app.page.route("**/shared/today", (route) => stalledRoutes.push(route));
+  await app.launchApp(tracker);
+  await app.openTab(t("common:tabs.partner"));
+  await app.captureScreen("sharing-preview-loading");
+
+  await Promise.all(stalledRoutes.map((route) => route.abort()));
+  await app.getText(t("sharing:preview.unavailable")).waitFor();
+  await app.captureScreen("sharing-preview-timeout");
 });
 
 test("confirmations and restrictions", async ({ app, createAccounts, t }) => {
@@ -65,7 +94,8 @@ test("confirmations and restrictions", async ({ app, createAccounts, t }) => {
 });
 
 test("sharing after expiry", async ({ app, createAccounts, t }) => {
-  const { tracker } = await createAccounts("expiredCouple");
+  const { tracker, partner } = await createAccounts("expiredCouple");
+  const name = partner.user.displayName;
   await app.launchApp(tracker);
   await app.openTab(t("common:tabs.partner"));
   await app.getText(t("sharing:preview.locked", { name })).waitFor();

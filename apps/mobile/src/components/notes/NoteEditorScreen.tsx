@@ -17,6 +17,9 @@ import { TextField } from "../common/TextField";
 import { NoteDateField } from "./NoteDateField";
 import { useNoteEditorScreen } from "./useNoteEditorScreen";
 
+// A `min-h-*` class would conflict with the field's own.
+const FIELD_STYLE = { minHeight: 176 };
+
 export function NoteEditorScreen({ route }: ScreenProps<"NoteEditor">): ReactNode {
   const { t } = useTranslation(["notes", "common"]);
   const editor = useNoteEditorScreen(route.params.noteId);
@@ -46,7 +49,7 @@ export function NoteEditorScreen({ route }: ScreenProps<"NoteEditor">): ReactNod
         defaultValue={editor.text}
         errorMessage={editor.textError}
         maxLength={MAX_NOTES_LENGTH}
-        className="min-h-[176px]"
+        style={FIELD_STYLE}
         onChangeText={editor.changeText}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -11,6 +11,7 @@ import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 
 const GROUP_LENGTH = LINK_CODE_LENGTH / 2;
+const CODE_STYLE = { fontSize: 34, lineHeight: 46, letterSpacing: 5 };
 
 type LinkCodeViewProps = { code: string; remainingMinuteCount: number; onCopy: () => void };
 
@@ -27,7 +28,14 @@ export function LinkCodeView({ code, remainingMinuteCount, onCopy }: LinkCodeVie
         className="h-[72px] items-center justify-center rounded-field bg-accentSoft"
         onPress={() => onCopy()}
       >
-        <Text variant="titleDense" color="accent" isLatin className="tracking-[6px]">
+        <Text
+          variant="titleDense"
+          color="accent"
+          isLatin
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={CODE_STYLE}
+        >
           {`${code.slice(0, GROUP_LENGTH)} ${code.slice(GROUP_LENGTH)}`}
         </Text>
         <View className="absolute top-2.5 right-2.5">

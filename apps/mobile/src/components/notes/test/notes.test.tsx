@@ -1,17 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { MAX_PARTNER_NOTE_COUNT } from "@twotide/contracts";
 
-import { openTab, pressButton, restartApp, typeText } from "../../../../test/launchApp";
+import { openTab, pressButton, pressText, restartApp, typeText } from "../../../../test/launchApp";
 import { TODAY } from "../../../../test/testApi";
-import {
-  addNote,
-  createNote,
-  expectServerNotes,
-  interceptNotesRequests,
-  launchWithNotes,
-  openNote,
-  openNotes,
-} from "./notesSupport";
+import { addNote, createNote, expectServerNotes, launchWithNotes, openNotes } from "./notesHelpers";
 
 describe("the list", () => {
   it("starts both sections at the date nearest to today", async () => {
@@ -68,7 +60,7 @@ describe("the editor", () => {
   it("replaces the text of an existing note", async () => {
     const note = createNote("Buy tea");
     const { partner } = await openNotes([note]);
-    await openNote("Buy tea");
+    await pressText("Buy tea");
 
     await typeText("Note", "Buy mint tea");
     await pressButton("Save");
@@ -97,7 +89,7 @@ describe("the editor", () => {
   it("limits the text to 2,000 characters", async () => {
     await openNotes([createNote("Buy tea")]);
 
-    await openNote("Buy tea");
+    await pressText("Buy tea");
 
     expect(screen.getByLabelText("Note")).toHaveProp("maxLength", 2000);
     expect(screen.getByText("7 / 2,000")).toBeOnTheScreen();
@@ -105,7 +97,7 @@ describe("the editor", () => {
 
   it("discards typed text only after a confirmation", async () => {
     await openNotes([createNote("Buy tea")]);
-    await openNote("Buy tea");
+    await pressText("Buy tea");
     await typeText("Note", "Buy mint tea");
 
     await pressButton("Back");
@@ -116,7 +108,7 @@ describe("the editor", () => {
 
   it("deletes a note", async () => {
     const { partner } = await openNotes([createNote("Buy tea")]);
-    await openNote("Buy tea");
+    await pressText("Buy tea");
 
     await pressButton("Delete note");
 
@@ -127,7 +119,7 @@ describe("the editor", () => {
   it("restores a deleted note on Undo", async () => {
     const note = createNote("Buy tea");
     const { partner } = await openNotes([note]);
-    await openNote("Buy tea");
+    await pressText("Buy tea");
     await pressButton("Delete note");
     await expectServerNotes(partner, []);
 
@@ -142,7 +134,7 @@ describe("at the note limit", () => {
   async function openFullList() {
     const { phone } = await launchWithNotes();
     const notes = Array.from({ length: MAX_PARTNER_NOTE_COUNT }, () => createNote("Buy tea"));
-    interceptNotesRequests(phone, "GET", async () => ({ status: 200, body: { notes } }));
+    phone.interceptRequests("GET /notes", async () => ({ status: 200, body: { notes } }));
     await openTab("Notes");
     await screen.findByText("Coming up");
   }
@@ -165,7 +157,7 @@ describe("at the note limit", () => {
   it("keeps and marks a note that the server refuses", async () => {
     const { phone } = await openNotes();
     const body = { error: { code: "limit_reached", message: "Expected at most 2000 notes" } };
-    interceptNotesRequests(phone, "POST", async () => ({ status: 409, body }));
+    phone.interceptRequests("POST /notes", async () => ({ status: 409, body }));
 
     await addNote("Buy tea");
 

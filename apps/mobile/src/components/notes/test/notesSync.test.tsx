@@ -1,29 +1,23 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { openTab, pressButton, restartApp } from "../../../../test/launchApp";
 import {
-  addNote,
-  createNote,
-  expectServerNotes,
-  interceptNotesRequests,
-  launchWithNotes,
-  openNote,
-  openNotes,
-  stallListRequests,
-} from "./notesSupport";
+  openTab,
+  pressButton,
+  pressText,
+  restartApp,
+  waitUntilStored,
+} from "../../../../test/launchApp";
+import { stallRequests } from "../../../api/test/coupleHelpers";
+import { addNote, createNote, expectServerNotes, launchWithNotes, openNotes } from "./notesHelpers";
 
 function waitUntilQueueIsEmpty(phone) {
   return waitFor(() => expect([...phone.storedValues.keys()].join()).not.toContain("/queue/"));
 }
 
-function waitUntilStored(phone, text) {
-  return waitFor(() => expect([...phone.storedValues.values()].join()).toContain(text));
-}
-
 describe("without a cached list", () => {
   it("shows a skeleton while loading", async () => {
     const { phone } = await launchWithNotes();
-    stallListRequests(phone);
+    stallRequests(phone, "GET /notes");
 
     await openTab("Notes");
 
@@ -102,7 +96,7 @@ describe("offline", () => {
 describe("between an edit's confirmation and the next list response", () => {
   it("still shows a saved note", async () => {
     const { phone } = await openNotes();
-    stallListRequests(phone);
+    stallRequests(phone, "GET /notes");
 
     await addNote("Buy tea");
     await waitUntilQueueIsEmpty(phone);
@@ -112,9 +106,9 @@ describe("between an edit's confirmation and the next list response", () => {
 
   it("still omits a deleted note", async () => {
     const { phone } = await openNotes([createNote("Buy tea")]);
-    stallListRequests(phone);
+    stallRequests(phone, "GET /notes");
 
-    await openNote("Buy tea");
+    await pressText("Buy tea");
     await pressButton("Delete note");
     await waitUntilQueueIsEmpty(phone);
 
@@ -124,9 +118,8 @@ describe("between an edit's confirmation and the next list response", () => {
   it("ignores a list that was requested before the save", async () => {
     const { phone } = await launchWithNotes();
     const responseResolvers = [];
-    interceptNotesRequests(
-      phone,
-      "GET",
+    phone.interceptRequests(
+      "GET /notes",
       () => new Promise((resolve) => responseResolvers.push(resolve)),
     );
     await openTab("Notes");

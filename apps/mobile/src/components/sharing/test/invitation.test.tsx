@@ -2,7 +2,6 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { launchSignedIn, openTab, pressButton } from "../../../../test/launchApp";
 import { createAccounts } from "../../../../test/testApi";
-import { resumeApp } from "../../../api/test/coupleHelpers";
 
 function groupCode(code) {
   return `${code.slice(0, 3)} ${code.slice(3)}`;
@@ -53,7 +52,7 @@ it("stops showing an expired code", async () => {
   const { phone, code } = await openInvitation();
   phone.now = "2027-03-24T13:05:00.000Z";
 
-  await resumeApp(phone);
+  await phone.resumeApp();
 
   expect(await screen.findByText("Your last code has expired.")).toBeOnTheScreen();
   expect(screen.queryByText(groupCode(code))).not.toBeOnTheScreen();

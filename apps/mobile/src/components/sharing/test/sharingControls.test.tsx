@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { launchSignedIn, openTab, pressButton, pressControl } from "../../../../test/launchApp";
 import { createAccounts, TODAY } from "../../../../test/testApi";
-import { createCouple, getSharedDay, resumeApp } from "../../../api/test/coupleHelpers";
+import { createCouple, getSharedDay } from "../../../api/test/coupleHelpers";
 
 async function openPartnerTab(couple) {
   const phone = await launchSignedIn(couple.tracker, {
@@ -19,9 +19,7 @@ describe("switches", () => {
 
     await pressControl("switch", "Mood");
 
-    expect(
-      await screen.findByText("Nothing shared today", {}, { timeout: 10_000 }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText("Nothing shared today")).toBeOnTheScreen();
   });
 
   it("says that an offline switch-off is not confirmed", async () => {
@@ -128,9 +126,31 @@ describe("Hide today", () => {
     await screen.findByText("Hidden");
     phone.now = "2027-03-25T00:01:00.000Z";
 
-    await resumeApp(phone);
+    await phone.resumeApp();
 
     expect(await screen.findByText("Hide today")).toBeOnTheScreen();
+  });
+});
+
+describe("Unlink", () => {
+  it("says that it needs a connection", async () => {
+    const { phone } = await openPartnerTab(await createCouple());
+    await pressButton("Unlink");
+    await screen.findByText("Unlink from Jun?");
+    phone.isOnline = false;
+
+    await pressButton("Unlink");
+
+    expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  });
+
+  it("by the partner brings the invitation back", async () => {
+    const { partner, phone } = await openPartnerTab(await createCouple());
+
+    await partner.api.endLink();
+    await phone.resumeApp();
+
+    expect(await screen.findByText("Create a code")).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { launchSignedIn, openTab, pressButton, typeText } from "../../../../test/launchApp";
 import { createAccounts, TODAY } from "../../../../test/testApi";
@@ -23,10 +23,6 @@ export async function openNotes(notes = [], scenario = undefined) {
   return context;
 }
 
-export async function openNote(text) {
-  await fireEventAsync.press(await screen.findByText(text));
-}
-
 export async function addNote(text) {
   await pressButton("New note");
   await typeText("Note", text);
@@ -37,19 +33,4 @@ export function expectServerNotes(partner, expectedNotes) {
   return waitFor(async () =>
     expect((await partner.api.getPartnerNotes()).notes).toMatchObject(expectedNotes),
   );
-}
-
-/** `interceptor` answers each `method` request to `/notes`, and is given a function to forward it. */
-export function interceptNotesRequests(phone, method, interceptor) {
-  const { http } = phone.services;
-  const { sendRequest } = http;
-  http.sendRequest = (request, token) => {
-    const forwardRequest = () => sendRequest(request, token);
-    const isMatch = request.method === method && request.path === "/notes";
-    return isMatch ? interceptor(forwardRequest) : forwardRequest();
-  };
-}
-
-export function stallListRequests(phone) {
-  interceptNotesRequests(phone, "GET", () => new Promise(() => undefined));
 }
