@@ -12,6 +12,7 @@ export function createAccountRepository(tables: MemoryTables): Repositories["acc
     },
     findAccount: async (id) => accounts.findRow({ id }),
     findAccountByEmail: async (email) => accounts.findRow({ email }),
+    lockAccount: async (id) => accounts.findRow({ id }),
     deleteAccount: async (id) => deleteAccountRows(tables, id),
     async deleteAbandonedAccounts(createdBefore) {
       for (const { id } of accounts.listRows((account) => account.createdAt < createdBefore)) {

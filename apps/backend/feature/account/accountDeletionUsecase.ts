@@ -24,12 +24,12 @@ export async function deleteAccount(
   const identities = await dependencies.repositories.oauth.listIdentities(accountId);
 
   await dependencies.runTransaction(async (repositories) => {
-    // The lock keeps a partner from joining a link between the unlink and the deletion.
+    const account = await repositories.account.lockAccount(accountId);
+    // The user's lock keeps a partner from joining a link between the unlink and the deletion.
     await repositories.account.lockUser(accountId);
     await endActiveLink(repositories, accountId);
 
     // Codes and counters exist before an account does, so no foreign key removes them.
-    const account = await repositories.account.findAccount(accountId);
     if (account?.email) {
       const emailHash = hashWithSecret(dependencies.settings.authSecret, account.email);
       await repositories.emailCode.deleteCode(emailHash);

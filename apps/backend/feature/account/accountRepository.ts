@@ -11,6 +11,8 @@ export type AccountRepository = {
   findOrInsertAccount: (account: AccountRow) => Promise<AccountRow>;
   findAccount: (id: string) => Promise<AccountRow | undefined>;
   findAccountByEmail: (email: string) => Promise<AccountRow | undefined>;
+  /** Holds the row lock until the transaction ends. Take it before a user's lock. */
+  lockAccount: (id: string) => Promise<AccountRow | undefined>;
   /** Cascades to every row that references the account, its user, its tracker or its links. */
   deleteAccount: (id: string) => Promise<void>;
   /** Deletes accounts created before `createdBefore` that have neither a user nor a session. */
@@ -40,6 +42,14 @@ export function createAccountRepository(database: QueryExecutor): AccountReposit
     },
     async findAccountByEmail(email) {
       const [account] = await database.select().from(accounts).where(eq(accounts.email, email));
+      return account;
+    },
+    async lockAccount(id) {
+      const [account] = await database
+        .select()
+        .from(accounts)
+        .where(eq(accounts.id, id))
+        .for("no key update");
       return account;
     },
     async deleteAccount(id) {

@@ -1,7 +1,7 @@
 import type { Account, CreateAccountRequest, ProfileChanges } from "@twotide/contracts";
 import { DAY_MS, DEFAULT_THEME_NAME, TRIAL_DAY_COUNT, type User } from "@twotide/domain";
 
-import { AppError } from "../../appError";
+import { AppError, createSessionEndedError } from "../../appError";
 import type { AppDependencies } from "../../dependencies";
 import type { Repositories } from "../../infra/database/repositories";
 import { toLinkResponse } from "../link/linkUsecase";
@@ -44,6 +44,7 @@ export async function createUser(
   };
 
   return runTransaction(async (repositories) => {
+    if (!(await repositories.account.lockAccount(accountId))) throw createSessionEndedError();
     const isInserted = await repositories.account.insertUser(user);
     if (!isInserted) throw new AppError("account_exists", "The account already has a user");
     if (role === "tracker") await repositories.tracker.insertTracker(createTrackerRow(user.id));

@@ -172,3 +172,18 @@ it("keeps no message that races an unlink", async ({ server }) => {
     expect(await server.database.readTables()).toHaveProperty("messages", []);
   });
 });
+
+it("refuses a signup that races the deletion of its account", async ({ server }) => {
+  const profile = { role: "partner", displayName: "Jun", language: "en", timeZone: "UTC" };
+
+  await forEachInterleaving(server, async (interleaveRequests) => {
+    const session = await server.signIn("jun@example.com");
+
+    const outcomes = await interleaveRequests(
+      [session, (api) => api.deleteAccount()],
+      [session, (api) => api.createAccount(profile)],
+    );
+
+    expect(outcomes).toEqual(["fulfilled", "session_ended"]);
+  });
+});
