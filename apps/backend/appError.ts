@@ -21,6 +21,10 @@ export function createSessionEndedError(): AppError {
   );
 }
 
+export function createUnavailableError(serviceName: string, cause: unknown): AppError {
+  return new AppError("service_unavailable", `The ${serviceName} is unavailable`, { cause });
+}
+
 /** Turns a rejection of `call` into a 503 that names the service. */
 export async function callExternalService<Result>(
   serviceName: string,
@@ -29,6 +33,6 @@ export async function callExternalService<Result>(
   try {
     return await call();
   } catch (cause) {
-    throw new AppError("service_unavailable", `The ${serviceName} is unavailable`, { cause });
+    throw createUnavailableError(serviceName, cause);
   }
 }

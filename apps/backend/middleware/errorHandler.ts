@@ -2,10 +2,12 @@ import { type ErrorResponse, STATUS_BY_ERROR_CODE } from "@twotide/contracts";
 import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
 
-import { AppError } from "../appError";
+import { AppError, createUnavailableError } from "../appError";
+import { isDatabaseOutage } from "../infra/database/isDatabaseOutage";
 
 function toAppError(error: Error): AppError {
   if (error instanceof AppError) return error;
+  if (isDatabaseOutage(error)) return createUnavailableError("database", error);
   // Hono's validator throws this for a body that cannot be parsed.
   if (error instanceof HTTPException && error.status === 400) {
     return new AppError("invalid_request", `body: ${error.message}`);

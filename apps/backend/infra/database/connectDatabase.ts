@@ -1,7 +1,7 @@
-import { drizzle } from "drizzle-orm/node-postgres";
-import { Pool, type PoolClient } from "pg";
+import { Pool } from "pg";
 
-import { AppError } from "../../appError";
+import { createTransactionRunner } from "./createTransactionRunner";
+import { createQueryExecutor } from "./queryExecutor";
 import { createRepositories, type Repositories, type RunTransaction } from "./repositories";
 
 export const DEFAULT_POOL_SIZE = 10;
@@ -19,13 +19,6 @@ export type DatabaseConnection = {
 // A lost connection rejects its pending query, and the pool replaces it. The same error is also
 // emitted as an event, which would end the process if nothing listened.
 function ignoreConnectionError(): void {}
-
-function createTransactionRunner(client: PoolClient): RunTransaction {
-  const database = drizzle({ client, casing: "snake_case" });
-  const repositories = createRepositories(database);
-  // `database` wraps one connection, so its repositories run inside that connection's transaction.
-  return (operation) => database.transaction(() => operation(repositories));
-}
 
 /** Opens connections on first use, and again after the database restarts. */
 export function connectDatabase(
@@ -45,26 +38,9 @@ export function connectDatabase(
   pool.on("error", ignoreConnectionError);
   pool.on("connect", (client) => client.on("error", ignoreConnectionError));
 
-  // Repositories hold prepared statements, so each connection keeps its own across transactions.
-  const runnerByClient = new WeakMap<PoolClient, RunTransaction>();
-
   return {
-    repositories: createRepositories(drizzle({ client: pool, casing: "snake_case" })),
-    async runTransaction(operation) {
-      const client = await pool.connect();
-      const runOnClient = runnerByClient.get(client) ?? createTransactionRunner(client);
-      runnerByClient.set(client, runOnClient);
-      let shouldDestroyClient = false;
-      try {
-        return await runOnClient(operation);
-      } catch (error) {
-        // After any error but a refusal, the connection may be dead or still in the transaction.
-        shouldDestroyClient = !(error instanceof AppError);
-        throw error;
-      } finally {
-        client.release(shouldDestroyClient);
-      }
-    },
+    repositories: createRepositories(createQueryExecutor(pool)),
+    runTransaction: createTransactionRunner(pool),
     closeConnections: () => pool.end(),
   };
 }

@@ -1,7 +1,12 @@
-import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import type { Pool, PoolClient } from "pg";
 
 /** The connection pool, or the connection of one transaction. */
-export type QueryExecutor = PgDatabase<PgQueryResultHKT>;
+export type QueryExecutor = NodePgDatabase;
+
+export function createQueryExecutor(client: Pool | PoolClient): QueryExecutor {
+  return drizzle({ client, casing: "snake_case" });
+}
 
 /** For statements that always return a row, such as an upsert with `returning`. */
 export function getFirstRow<Row>(rows: Row[]): Row {

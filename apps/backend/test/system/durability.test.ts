@@ -1,27 +1,12 @@
-import { connect } from "node:net";
-import { pipeline } from "node:stream";
-
-import { startTcpServer } from "@twotide/dev-backend/testing/startTcpServer";
 import { expect, onTestFinished } from "vitest";
 
+import { startDatabaseProxy } from "./startDatabaseProxy";
 import { startWriteLoad } from "./startWriteLoad";
 import { it } from "./systemTest";
 
 const POOL_SIZE = 3;
 // More outages than connections, so that a connection leaked in each would exhaust the pool.
 const OUTAGE_COUNT = 4 * POOL_SIZE;
-
-async function startDatabaseProxy(databaseUrl) {
-  const { hostname, port } = new URL(databaseUrl);
-  const proxy = await startTcpServer((socket) => {
-    pipeline(socket, connect(Number(port || 5432), hostname), socket, () => {});
-  });
-  onTestFinished(proxy.stopListening);
-
-  const proxyUrl = new URL(databaseUrl);
-  proxyUrl.host = `127.0.0.1:${proxy.port}`;
-  return { ...proxy, url: proxyUrl.href };
-}
 
 async function startLoad(server) {
   const { tracker } = await server.createLinkedCouple();

@@ -68,6 +68,6 @@ it("logs none of them when every write fails in the database", async ({
 
   const output = await callEveryRoute(server, couple);
 
-  expect(output).toContain(CHECK_VIOLATION);
+  expect(output).toMatch(new RegExp(`"status":500,.*"errorCode":"${CHECK_VIOLATION}"`));
   expect(listLeakedValues(output, secrets)).toEqual([]);
 });

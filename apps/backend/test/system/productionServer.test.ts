@@ -2,9 +2,10 @@ import { isNetworkError } from "@twotide/contracts";
 import { runWithClient } from "@twotide/dev-backend/database/databaseAdmin";
 import { createDevClient } from "@twotide/dev-backend/devClient";
 import { startNodeProcess } from "@twotide/dev-backend/testing/startNodeProcess";
+import { PRODUCTION_SERVER_PATH } from "@twotide/dev-backend/testing/startServerProcess";
 import { expect } from "vitest";
 
-import { it, SERVER_PATH, waitUntil } from "./systemTest";
+import { it, waitForBlockedQuery, waitUntil } from "./systemTest";
 
 it("signs a user in with a code that arrives over SMTP", async ({ startServer }) => {
   const server = await startServer();
@@ -16,7 +17,7 @@ it("signs a user in with a code that arrives over SMTP", async ({ startServer })
 });
 
 it("exits and names each missing variable", async () => {
-  const { exitCode, getOutput } = startNodeProcess(SERVER_PATH, {});
+  const { exitCode, getOutput } = startNodeProcess(PRODUCTION_SERVER_PATH, {});
 
   expect(await exitCode).toBe(1);
   expect(getOutput()).toMatch(/DATABASE_URL.*SMTP_URL.*MAIL_FROM.*AUTH_SECRET/s);
@@ -56,12 +57,7 @@ it("finishes a request in progress before it exits on SIGTERM", async ({
   const dayLog = await runWithClient(databaseUrl, async (client) => {
     await client.query("begin; lock table day_logs");
     const blockedWrite = tracker.putDayLog("2020-01-01", { mood: "good" });
-    await waitUntil(async () => {
-      const { rowCount } = await client.query(
-        "select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))",
-      );
-      return rowCount > 0;
-    });
+    await waitForBlockedQuery(client);
 
     server.child.kill("SIGTERM");
     await waitUntil(() => tracker.getAccount().then(() => false, isNetworkError));

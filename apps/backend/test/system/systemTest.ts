@@ -2,7 +2,10 @@ import { createApiClient } from "@twotide/contracts";
 import { createDatabaseIfMissing, dropDatabase } from "@twotide/dev-backend/database/databaseAdmin";
 import { generateScratchDatabaseUrl } from "@twotide/dev-backend/database/databaseUrl";
 import { createHttpTransport } from "@twotide/dev-backend/fetchTransport";
-import { startNodeProcess } from "@twotide/dev-backend/testing/startNodeProcess";
+import {
+  PRODUCTION_SERVER_PATH,
+  startServerProcess,
+} from "@twotide/dev-backend/testing/startServerProcess";
 import { createUserFactory } from "@twotide/dev-backend/users/createUserFactory";
 import { test, vi } from "vitest";
 
@@ -10,16 +13,17 @@ import { migrateDatabase } from "../../infra/database/migrateDatabase";
 import { systemClock } from "../../infra/systemClock";
 import { startSmtpInbox } from "./startSmtpInbox";
 
-export const SERVER_PATH = "apps/backend/server.ts";
-
 export function waitUntil(getValue) {
   return vi.waitUntil(getValue, { timeout: 40_000, interval: 20 });
 }
 
-async function waitForPort({ child, getOutput }) {
-  return waitUntil(() => {
-    if (child.exitCode !== null) throw new Error(`The server exited: ${getOutput()}`);
-    return getOutput().match(/"port":(\d+),/)?.[1];
+/** Resolves to the process ID of a connection that waits for a lock of `client`. */
+export function waitForBlockedQuery(client) {
+  return waitUntil(async () => {
+    const { rows } = await client.query(
+      "select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))",
+    );
+    return rows[0]?.pid;
   });
 }
 
@@ -58,20 +62,11 @@ export const it = test
     return inbox;
   })
   .extend("startServer", ({ databaseUrl, inbox, onTestFinished }) => async (environment = {}) => {
-    const serverProcess = startNodeProcess(SERVER_PATH, {
+    const server = await startServerProcess(PRODUCTION_SERVER_PATH, {
       DATABASE_URL: databaseUrl,
       SMTP_URL: inbox.url,
-      MAIL_FROM: "hello@example.com",
-      AUTH_SECRET: "a-test-secret-of-at-least-32-characters",
-      HOST: "127.0.0.1",
-      PORT: "0",
       ...environment,
     });
-    onTestFinished(async () => {
-      serverProcess.child.kill("SIGKILL");
-      await serverProcess.exitCode;
-    });
-
-    const url = `http://127.0.0.1:${await waitForPort(serverProcess)}`;
-    return { ...serverProcess, ...createHttpApi(url, inbox), url };
+    onTestFinished(server.killServer);
+    return { ...server, ...createHttpApi(server.url, inbox) };
   });
