@@ -19,7 +19,7 @@ import {
 import {
   createAnniversaryRepository,
   createDayLogRepository,
-  createPatternAlertRepository,
+  createHistoryRepository,
   createTrackerRepository,
 } from "./trackerRepositories";
 
@@ -31,11 +31,11 @@ function createRepositories(tables: MemoryTables): Repositories {
     dayLog: createDayLogRepository(tables),
     emailCode: createEmailCodeRepository(tables),
     health: { checkConnection: async () => {} },
+    history: createHistoryRepository(tables),
     link: createLinkRepository(tables),
     message: createMessageRepository(tables),
     oauth: createOAuthRepository(tables),
     partnerNote: createPartnerNoteRepository(tables),
-    patternAlert: createPatternAlertRepository(tables),
     rateLimit: createRateLimitRepository(tables),
     session: createSessionRepository(tables),
     sharedDay: createSharedDayRepository(tables),

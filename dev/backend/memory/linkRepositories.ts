@@ -50,6 +50,7 @@ export function createLinkRepository(tables: MemoryTables): Repositories["link"]
 
 export function createSharedDayRepository({ sharedDays }: MemoryTables): Repositories["sharedDay"] {
   return {
+    findSharedDay: async (trackerId) => sharedDays.findRow({ trackerId }),
     saveSharedDay: async (row) => sharedDays.upsertRow({ trackerId: row.trackerId }, row),
     async deleteSharedDay(trackerId) {
       sharedDays.deleteRows({ trackerId });

@@ -1,6 +1,7 @@
-import type { StoredDayLog } from "@twotide/backend/feature/dayLog/dayLogRepository";
+import { toStoredDayLog } from "@twotide/backend/feature/dayLog/dayLogRepository";
+import type { HistoryEntry } from "@twotide/backend/feature/tracker/historyRepository";
 import type { Repositories } from "@twotide/backend/infra/database/repositories";
-import type * as schema from "@twotide/drizzle";
+import { compareByDate } from "@twotide/domain";
 
 import type { MemoryTables } from "./memoryTables";
 
@@ -19,28 +20,20 @@ export function createTrackerRepository({ trackers }: MemoryTables): Repositorie
   };
 }
 
-function toStoredDayLog(row: typeof schema.dayLogs.$inferSelect): StoredDayLog {
-  const { trackerId, revision, editTimes, otherFields, ...columnFields } = row;
-  return { dayLog: { ...columnFields, ...otherFields }, editTimes, revision };
-}
-
 export function createDayLogRepository({ dayLogs }: MemoryTables): Repositories["dayLog"] {
   return {
-    async findDayLog(trackerId, date) {
-      const row = dayLogs.findRow({ trackerId, date });
-      return row && toStoredDayLog(row);
-    },
-    async saveDayLog(trackerId, { dayLog, ...metadata }) {
-      const { date, periodFlag, isOneDayPeriod, symptoms, ...otherFields } = dayLog;
-      const key = { trackerId, date };
-      dayLogs.upsertRow(key, {
-        ...key,
-        ...metadata,
-        periodFlag,
-        isOneDayPeriod,
-        symptoms,
-        otherFields,
-      });
+    listDayLogs: async (trackerId, dates) =>
+      dayLogs
+        .listRows((row) => row.trackerId === trackerId && dates.includes(row.date))
+        .map(toStoredDayLog),
+    async saveDayLogs(trackerId, storedDayLogs) {
+      for (const { dayLog, ...metadata } of storedDayLogs) {
+        const { date, periodFlag, isOneDayPeriod, symptoms, ...otherFields } = dayLog;
+        dayLogs.upsertRow(
+          { trackerId, date },
+          { trackerId, date, periodFlag, isOneDayPeriod, symptoms, otherFields, ...metadata },
+        );
+      }
     },
     listChangedDayLogs: async (trackerId, sinceRevision, limit) =>
       dayLogs
@@ -48,31 +41,39 @@ export function createDayLogRepository({ dayLogs }: MemoryTables): Repositories[
         .sort((left, right) => left.revision - right.revision)
         .slice(0, limit)
         .map(toStoredDayLog),
-    listHistory: async (trackerId, startDate) =>
-      dayLogs
-        .listRows((row) => row.trackerId === trackerId && row.date >= startDate)
-        .filter((row) => row.periodFlag !== "none" || Object.keys(row.symptoms).length > 0)
-        .sort((left, right) => left.date.localeCompare(right.date))
-        .map(({ date, periodFlag, isOneDayPeriod, symptoms }) => ({
-          date,
-          periodFlag,
-          isOneDayPeriod,
-          symptoms,
-        })),
     async deleteDayLogs(trackerId) {
       dayLogs.deleteRows({ trackerId });
     },
   };
 }
 
-export function createPatternAlertRepository({
-  patternAlerts,
-}: MemoryTables): Repositories["patternAlert"] {
+function isHistoryEntry({ periodFlag, symptoms }: HistoryEntry): boolean {
+  return periodFlag !== "none" || Object.values(symptoms).some((severity) => severity !== "mild");
+}
+
+export function createHistoryRepository({ dayLogs }: MemoryTables): Repositories["history"] {
+  function listEntries(trackerId: string): HistoryEntry[] {
+    return dayLogs
+      .listRows((row) => row.trackerId === trackerId && isHistoryEntry(row))
+      .sort(compareByDate)
+      .map(({ trackerId, revision, editTimes, otherFields, ...entry }) => entry);
+  }
+
   return {
-    listAlerts: async (trackerId) => patternAlerts.listRows({ trackerId }),
-    async replaceAlerts(trackerId, alerts) {
-      patternAlerts.deleteRows({ trackerId });
-      for (const alert of alerts) patternAlerts.insertRow(alert);
+    async listRecentEntries(trackerId, today, cycleCount) {
+      const entries = listEntries(trackerId).filter(({ date }) => date <= today);
+      const starts = entries.filter(({ periodFlag }) => periodFlag === "start");
+      const [firstStart] = starts.slice(-cycleCount);
+      return entries.filter(({ date }) => firstStart && date >= firstStart.date);
+    },
+    async listMarksThroughLastEnd(trackerId, beforeDate) {
+      const marks = listEntries(trackerId).filter(
+        ({ date, periodFlag }) => date < beforeDate && periodFlag !== "none",
+      );
+      const lastEndIndex = marks.findLastIndex(
+        ({ periodFlag, isOneDayPeriod }) => periodFlag === "end" || isOneDayPeriod,
+      );
+      return marks.slice(0, lastEndIndex + 1);
     },
   };
 }

@@ -1,25 +1,21 @@
-import { isDeepStrictEqual } from "node:util";
-
 import type { DayLogBatchRequest, DayLogsResponse, RecordsEpochResponse } from "@twotide/contracts";
 import {
   addDays,
-  createEmptyDayLog,
   type DayLog,
   type DayLogEdit,
   DEFAULT_CYCLE_SETTINGS,
   getDateInTimeZone,
   type LocalDate,
-  mergeDayLogEdit,
 } from "@twotide/domain";
 
 import { AppError } from "../../appError";
 import type { AppDependencies } from "../../dependencies";
 import type { UserRow } from "../account/accountRepository";
-import { EMPTY_EDIT_TIMES, resolveEditTime } from "../tracker/editTimes";
+import { EMPTY_EDIT_TIMES } from "../tracker/editTimes";
 import { rebuildDerivedData } from "../tracker/rebuildDerivedData";
 import { assertCurrentEpoch, requireTracker } from "../tracker/trackerRow";
 import { updateLoggedFields } from "../tracker/updateLoggedFields";
-import { HISTORY_FIELDS, type StoredDayLog } from "./dayLogRepository";
+import { applyEdits } from "./applyEdits";
 
 const PAGE_SIZE = 500;
 const ALLOWED_SKEW_DAY_COUNT = 1;
@@ -32,28 +28,6 @@ function assertNoFutureDate(edits: DayLogEdit[], today: LocalDate): void {
     "invalid_request",
     `date: expected ${latestDate} or earlier, received ${futureEdit.date}`,
   );
-}
-
-function createEmptyStoredLog(date: LocalDate): StoredDayLog {
-  return { dayLog: createEmptyDayLog(date), editTimes: EMPTY_EDIT_TIMES, revision: 0 };
-}
-
-function applyEdit(
-  stored: StoredDayLog,
-  edit: DayLogEdit,
-  revision: number,
-  now: Date,
-): StoredDayLog {
-  const { editedAt, adjustments } = resolveEditTime(stored.editTimes, edit.editedAt, now);
-  const { dayLog, fieldEditedAt } = mergeDayLogEdit(
-    { dayLog: stored.dayLog, fieldEditedAt: stored.editTimes.fields },
-    { ...edit, editedAt },
-  );
-  return { dayLog, editTimes: { fields: fieldEditedAt, adjustments }, revision };
-}
-
-function hasHistoryChange(storedLog: DayLog, editedLog: DayLog): boolean {
-  return HISTORY_FIELDS.some((field) => !isDeepStrictEqual(storedLog[field], editedLog[field]));
 }
 
 /** Applies all of `edits` in order, or none. Returns one merged log per edited date. */
@@ -72,20 +46,16 @@ export async function saveDayLogEdits(
     );
     assertCurrentEpoch(tracker, recordsEpoch);
 
-    const firstRevision = tracker.revision - edits.length + 1;
-    const dayLogByDate = new Map<LocalDate, DayLog>();
-    let isHistoryChanged = false;
-    for (const [index, edit] of edits.entries()) {
-      const stored =
-        (await repositories.dayLog.findDayLog(user.id, edit.date)) ??
-        createEmptyStoredLog(edit.date);
-      const edited = applyEdit(stored, edit, firstRevision + index, now);
-      await repositories.dayLog.saveDayLog(user.id, edited);
-      dayLogByDate.set(edit.date, edited.dayLog);
-      isHistoryChanged ||= hasHistoryChange(stored.dayLog, edited.dayLog);
-    }
+    const dates = edits.map(({ date }) => date);
+    const { editedLogs, isHistoryChanged } = applyEdits({
+      storedLogs: await repositories.dayLog.listDayLogs(user.id, dates),
+      edits,
+      firstRevision: tracker.revision - edits.length + 1,
+      now,
+    });
+    await repositories.dayLog.saveDayLogs(user.id, editedLogs);
 
-    const dayLogs = [...dayLogByDate.values()];
+    const dayLogs = editedLogs.map(({ dayLog }) => dayLog);
     if (isHistoryChanged) await rebuildDerivedData(repositories, tracker, today, dayLogs);
     else await updateLoggedFields(repositories, tracker, today, dayLogs);
     return dayLogs;

@@ -5,14 +5,21 @@ import type { QueryExecutor } from "../../infra/database/queryExecutor";
 
 export type SharedDayRow = typeof sharedDays.$inferSelect;
 
-/** The row is read together with its link, by `LinkRepository.findActiveLink`. */
 export type SharedDayRepository = {
+  /** For writes. A response takes the row from `findActiveLink`, together with its authorization. */
+  findSharedDay: (trackerId: string) => Promise<SharedDayRow | undefined>;
   /** Inserts the row, or replaces the tracker's. */
   saveSharedDay: (sharedDay: SharedDayRow) => Promise<void>;
   deleteSharedDay: (trackerId: string) => Promise<void>;
 };
 
 export function createSharedDayRepository(database: QueryExecutor): SharedDayRepository {
+  const sharedDayQuery = database
+    .select()
+    .from(sharedDays)
+    .where(eq(sharedDays.trackerId, sql.placeholder("trackerId")))
+    .prepare("find_shared_day");
+
   const saveQuery = database
     .insert(sharedDays)
     .values({
@@ -27,6 +34,10 @@ export function createSharedDayRepository(database: QueryExecutor): SharedDayRep
     .prepare("save_shared_day");
 
   return {
+    async findSharedDay(trackerId) {
+      const [sharedDay] = await sharedDayQuery.execute({ trackerId });
+      return sharedDay;
+    },
     async saveSharedDay(sharedDay) {
       await saveQuery.execute(sharedDay);
     },

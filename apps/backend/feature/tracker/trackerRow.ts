@@ -14,6 +14,7 @@ export function createTrackerRow(id: string): TrackerRow {
     cycleSettingsEditTimes: EMPTY_EDIT_TIMES,
     sharingSettings: DEFAULT_SHARING_SETTINGS,
     linkedAt: null,
+    patternAlerts: [],
   };
 }
 

@@ -19,7 +19,7 @@ export async function updateLoggedFields(
   const { id: trackerId, cycleSettings, sharingSettings, linkedAt } = tracker;
   if (linkedAt === null) return;
 
-  const stored = (await repositories.link.findActiveLink(trackerId))?.sharedDay;
+  const stored = await repositories.sharedDay.findSharedDay(trackerId);
   if (stored?.date !== today) {
     await rebuildDerivedData(repositories, tracker, today, savedDayLogs);
     return;

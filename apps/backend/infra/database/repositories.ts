@@ -49,9 +49,9 @@ import {
   type SubscriptionRepository,
 } from "../../feature/subscription/subscriptionRepository";
 import {
-  createPatternAlertRepository,
-  type PatternAlertRepository,
-} from "../../feature/tracker/patternAlertRepository";
+  createHistoryRepository,
+  type HistoryRepository,
+} from "../../feature/tracker/historyRepository";
 import {
   createTrackerRepository,
   type TrackerRepository,
@@ -65,11 +65,11 @@ export type Repositories = {
   dayLog: DayLogRepository;
   emailCode: EmailCodeRepository;
   health: HealthRepository;
+  history: HistoryRepository;
   link: LinkRepository;
   message: MessageRepository;
   oauth: OAuthRepository;
   partnerNote: PartnerNoteRepository;
-  patternAlert: PatternAlertRepository;
   rateLimit: RateLimitRepository;
   session: SessionRepository;
   sharedDay: SharedDayRepository;
@@ -93,11 +93,11 @@ export function createRepositories(database: QueryExecutor): Repositories {
     dayLog: createDayLogRepository(database),
     emailCode: createEmailCodeRepository(database),
     health: createHealthRepository(database),
+    history: createHistoryRepository(database),
     link: createLinkRepository(database),
     message: createMessageRepository(database),
     oauth: createOAuthRepository(database),
     partnerNote: createPartnerNoteRepository(database),
-    patternAlert: createPatternAlertRepository(database),
     rateLimit: createRateLimitRepository(database),
     session: createSessionRepository(database),
     sharedDay: createSharedDayRepository(database),

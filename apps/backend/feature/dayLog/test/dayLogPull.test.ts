@@ -45,6 +45,19 @@ it("stores no edit of a batch that holds a future date", async ({ server }) => {
   expect((await tracker.getDayLogs()).dayLogs).toEqual([]);
 });
 
+it("merges the edits of a batch that have the same date", async ({ server }) => {
+  const tracker = await server.signUpTracker();
+  const edits = [{ mood: "good" }, { sleepHours: 8 }].map((changedFields) => ({
+    date: TODAY,
+    changedFields,
+    editedAt: NOW,
+  }));
+
+  await tracker.putDayLogBatch({ edits, recordsEpoch: 0 });
+
+  expect((await tracker.getDayLogs()).dayLogs).toMatchObject([{ mood: "good", sleepHours: 8 }]);
+});
+
 it("loses no field under concurrent edits of one day", async ({ server }) => {
   const tracker = await server.signUpTracker();
 
