@@ -1,2 +1,3 @@
 export * from "./clock";
+export * from "./getInstantInTimeZone";
 export * from "./localDate";

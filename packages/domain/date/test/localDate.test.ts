@@ -6,6 +6,7 @@ import {
   countDaysBetween,
   getCycleStatus,
   getDateInTimeZone,
+  getInstantInTimeZone,
   listMonthWeeks,
   localDateSchema,
 } from "../..";
@@ -41,6 +42,28 @@ describe("getDateInTimeZone", () => {
         input.instant.getMonth() + 1,
         input.instant.getDate(),
       ]);
+    });
+  });
+});
+
+describe("getInstantInTimeZone", () => {
+  it.each([
+    ["2026-03-08", "America/Los_Angeles", "-07:00"],
+    ["2026-04-04", "Pacific/Auckland", "+13:00"],
+    ["2026-04-05", "Pacific/Auckland", "+12:00"],
+    ["2026-01-10", "America/Anchorage", "-09:00"],
+    ["2026-01-10", "Asia/Kathmandu", "+05:45"],
+  ])("puts 09:00 on %s in %s at the offset %s", (date, zoneName, expectedOffset) => {
+    expect(getInstantInTimeZone(date, 9, zoneName)).toEqual(
+      new Date(`${date}T09:00${expectedOffset}`),
+    );
+  });
+
+  it("agrees with the device's clock in every time zone", () => {
+    assertProperty({ instant, timeZone }, (input) => {
+      vi.stubEnv("TZ", input.timeZone);
+      const date = getDateInTimeZone(input.instant, input.timeZone);
+      expect(getInstantInTimeZone(date, 9, input.timeZone)).toEqual(new Date(`${date}T09:00`));
     });
   });
 });

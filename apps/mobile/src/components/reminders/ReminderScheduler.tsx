@@ -14,22 +14,25 @@ import { useNotificationPermission } from "./useNotificationPermission";
 export function ReminderScheduler(): ReactNode {
   const { t } = useTranslation("reminders");
   const { notifications, clock } = useServices();
-  const analysis = useCycleAnalysis();
+  const nextStart = useCycleAnalysis().prediction?.nextStart;
   const getReminderText = useGetReminderText();
   const { permission } = useNotificationPermission();
   const isActive = useDeviceSetting("areRemindersEnabled") && permission === "granted";
 
   const scheduleReminders = useCallback(() => {
-    const reminders = isActive ? listReminders(analysis, clock.getNow()) : [];
+    const reminders =
+      isActive && nextStart
+        ? listReminders({ nextStart, timeZone: clock.getTimeZone(), now: clock.getNow() })
+        : [];
     const localNotifications = reminders.map(({ kind, triggerAt }) => ({
       // Android exposes the identifier to notification listeners, so it does not name the kind.
       identifier: `reminder-${REMINDER_KINDS.indexOf(kind)}`,
       body: getReminderText(kind),
       triggerAt,
     }));
-    // The next change or return to the foreground repeats a failed call.
+    // The next return to the foreground repeats a failed call.
     notifications.replaceNotifications(localNotifications, t("title")).catch(ignoreError);
-  }, [isActive, analysis, getReminderText, notifications, clock, t]);
+  }, [isActive, nextStart, getReminderText, notifications, clock, t]);
 
   useEffect(scheduleReminders, [scheduleReminders]);
   // The time zone may have changed in the background.

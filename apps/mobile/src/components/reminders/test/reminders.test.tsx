@@ -1,84 +1,90 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { launchSignedIn, pressButton } from "../../../../test/launchApp";
+import { launchTracker } from "../../../../test/launchTracker";
+import { createAccounts, NOW, putDayLogs, START, TODAY } from "../../../../test/testApi";
+import {
+  GENERIC_TEXT,
+  launchWithReminders,
+  WITH_DETAIL,
+  waitForNotifications,
+} from "./reminderDriver";
 
-import { launchSignedIn, pressButton, pressControl } from "../../../../test/launchApp";
-import { createAccounts, NOW, putDayLogs, TODAY } from "../../../../test/testApi";
-
-const GENERIC_TEXT = "You have a reminder";
-const DENIED_TEXT = "Notifications are off for Twotide, so reminders can’t arrive.";
-const WITH_DETAIL = { deviceSettings: { isLockScreenDetailShown: true } };
-
-/** A date-time without an offset is parsed in the local time zone. */
-function getMorningInstant(date) {
-  return new Date(`${date}T09:00`).toISOString();
-}
-
-/** The default start predicts the next period on 2027-03-29. */
-async function launchTracker({ startDate = "2027-03-01", ...launchOptions } = {}) {
-  const { tracker } = await createAccounts("emptyTracker");
-  await putDayLogs(tracker, { [startDate]: { periodFlag: "start" } });
-  const phone = await launchSignedIn(tracker, launchOptions);
-  return { tracker, phone };
-}
-
-function expectPending(phone, expectedNotifications) {
-  const { state } = phone.services.notifications;
-  return waitFor(() => expect(state.pendingNotifications).toMatchObject(expectedNotifications));
-}
-
-async function launchWithReminders(options) {
-  const launch = await launchTracker(options);
-  await expectPending(launch.phone, [{ identifier: "reminder-0" }, { identifier: "reminder-1" }]);
-  return launch;
+function getMorningInstant(date, utcOffset = "Z") {
+  return new Date(`${date}T09:00${utcOffset}`).toISOString();
 }
 
 describe("scheduling", () => {
   it("acceptance check 4: reminds at 09:00 two days before the predicted start", async () => {
-    const { phone } = await launchTracker({ now: "2027-03-27T08:00", ...WITH_DETAIL });
+    const { phone } = await launchWithReminders({ now: "2027-03-27T08:00:00Z", ...WITH_DETAIL });
 
-    await expectPending(phone, [
+    await waitForNotifications(phone, [
       { triggerAt: getMorningInstant("2027-03-27"), body: "Your period may start in 2 days" },
       { triggerAt: getMorningInstant("2027-03-31"), body: expect.stringContaining("2 days ago") },
     ]);
   });
 
   it("acceptance check 4: uses the generic text while detail is off, as it is by default", async () => {
-    const { phone } = await launchTracker();
+    const { phone } = await launchWithReminders();
 
-    await expectPending(phone, [{ body: GENERIC_TEXT }, { body: GENERIC_TEXT }]);
+    await waitForNotifications(phone, [{ body: GENERIC_TEXT }, { body: GENERIC_TEXT }]);
+  });
+
+  it("reminds at 09:00 in New York after the clock change", async () => {
+    const { phone } = await launchTracker({
+      dayLogs: { "2026-03-01": START },
+      now: "2026-03-09T00:10:00-04:00",
+      timeZone: "America/New_York",
+    });
+
+    await waitForNotifications(phone, [
+      { triggerAt: getMorningInstant("2026-03-27", "-04:00") },
+      { triggerAt: getMorningInstant("2026-03-31", "-04:00") },
+    ]);
+  });
+
+  it("follows a time zone change in the background", async () => {
+    const { phone } = await launchWithReminders({ timeZone: "Asia/Seoul" });
+
+    phone.timeZone = "America/Los_Angeles";
+    await phone.resumeApp();
+
+    await waitForNotifications(phone, [
+      { triggerAt: getMorningInstant("2027-03-27", "-07:00") },
+      { triggerAt: getMorningInstant("2027-03-31", "-07:00") },
+    ]);
   });
 
   it("drops a reminder whose time passed in the background", async () => {
-    const { phone } = await launchWithReminders({ now: "2027-03-27T08:59" });
+    const { phone } = await launchWithReminders({ now: "2027-03-27T08:59:00Z" });
 
-    phone.now = "2027-03-27T09:01";
+    phone.now = "2027-03-27T09:01:00Z";
     await phone.setAppState("active");
 
-    await expectPending(phone, [{ triggerAt: getMorningInstant("2027-03-31") }]);
+    await waitForNotifications(phone, [{ triggerAt: getMorningInstant("2027-03-31") }]);
   });
 
   it("schedules nothing in the past when the app opens six months after the last start", async () => {
     const { phone } = await launchWithReminders({
-      startDate: "2026-02-01",
-      now: "2026-02-02T12:00Z",
+      dayLogs: { "2026-02-01": START },
+      now: "2026-02-02T12:00:00Z",
     });
 
-    phone.now = "2026-07-30T12:00Z";
+    phone.now = "2026-07-30T12:00:00Z";
     await phone.setAppState("active");
 
-    await expectPending(phone, []);
+    await waitForNotifications(phone, []);
   });
 
   it("replaces the late notice after another device logs a start", async () => {
     const { tracker, phone } = await launchTracker({
-      startDate: "2026-04-12",
-      now: "2026-05-09T12:00Z",
+      dayLogs: { "2026-04-12": START },
+      now: "2026-05-09T12:00:00Z",
     });
-    await expectPending(phone, [{ triggerAt: getMorningInstant("2026-05-12") }]);
+    await waitForNotifications(phone, [{ triggerAt: getMorningInstant("2026-05-12") }]);
 
-    await putDayLogs(tracker, { "2026-05-09": { periodFlag: "start" } });
+    await putDayLogs(tracker, { "2026-05-09": START });
     await phone.restoreConnection();
 
-    await expectPending(phone, [
+    await waitForNotifications(phone, [
       { triggerAt: getMorningInstant("2026-06-03") },
       { triggerAt: getMorningInstant("2026-06-07") },
     ]);
@@ -91,7 +97,7 @@ describe("scheduling", () => {
       await pressButton(buttonName);
     }
 
-    await expectPending(phone, [
+    await waitForNotifications(phone, [
       { triggerAt: getMorningInstant("2027-04-14") },
       { triggerAt: getMorningInstant("2027-04-18") },
     ]);
@@ -103,7 +109,7 @@ describe("scheduling", () => {
     await tracker.api.updateProfile({ language: "ko" });
     await phone.restoreConnection();
 
-    await expectPending(phone, [{ body: "알림이 있어요" }, { body: "알림이 있어요" }]);
+    await waitForNotifications(phone, [{ body: "알림이 있어요" }, { body: "알림이 있어요" }]);
   });
 
   it("leaves no reminder on a partner's phone", async () => {
@@ -114,7 +120,7 @@ describe("scheduling", () => {
       fakeStates: { notifications: { pendingNotifications } },
     });
 
-    await expectPending(phone, []);
+    await waitForNotifications(phone, []);
   });
 });
 
@@ -134,70 +140,6 @@ describe("cancelling", () => {
     await changeServerState(tracker.api);
     await phone.restoreConnection();
 
-    await expectPending(phone, []);
-  });
-});
-
-describe("the settings", () => {
-  async function openSettingsWithPermission(permission, deviceSettings) {
-    const { phone } = await launchTracker({
-      deviceSettings,
-      fakeStates: { notifications: { permission } },
-    });
-    await pressButton("Settings");
-    return phone;
-  }
-
-  it("turns pending reminders generic as soon as detail is switched off", async () => {
-    const { phone } = await launchWithReminders(WITH_DETAIL);
-    await pressButton("Settings");
-
-    await pressControl("switch", "Detail on lock screen");
-
-    await expectPending(phone, [{ body: GENERIC_TEXT }, { body: GENERIC_TEXT }]);
-  });
-
-  it("cancels pending reminders when reminders are switched off", async () => {
-    const { phone } = await launchWithReminders();
-    await pressButton("Settings");
-
-    await pressControl("switch", "Period reminders");
-
-    await expectPending(phone, []);
-  });
-
-  it("requests the permission when reminders are switched on", async () => {
-    const phone = await openSettingsWithPermission("requestable", { areRemindersEnabled: false });
-
-    await pressControl("switch", "Period reminders");
-
-    expect(phone.services.notifications.state.permission).toBe("granted");
-  });
-
-  it("requests a requestable permission from the banner", async () => {
-    const phone = await openSettingsWithPermission("requestable");
-
-    await pressButton("Turn on");
-
-    expect(phone.services.notifications.state.permission).toBe("granted");
-  });
-
-  it("opens the system settings from the banner when the permission is denied", async () => {
-    const phone = await openSettingsWithPermission("denied");
-
-    await pressButton("Turn on");
-
-    expect(phone.services.device.openSystemSettings).toHaveBeenCalled();
-  });
-
-  it("removes the banner after the permission is granted in the system settings", async () => {
-    const phone = await openSettingsWithPermission("denied");
-    await screen.findByText(DENIED_TEXT);
-
-    await phone.setAppState("background");
-    phone.services.notifications.state.permission = "granted";
-    await phone.setAppState("active");
-
-    await waitFor(() => expect(screen.queryByText(DENIED_TEXT)).not.toBeOnTheScreen());
+    await waitForNotifications(phone, []);
   });
 });
