@@ -1,4 +1,4 @@
-import { addDays } from "@twotide/domain";
+import { addDays, MAX_NOTES_LENGTH, SYMPTOM_IDS } from "@twotide/domain";
 
 import { NOW, TODAY } from "../support/appDriver";
 import { putDayLogs, test } from "../support/fixtures";
@@ -51,6 +51,42 @@ test("day log without a partner", async ({ app, createAccounts, t }) => {
   await app.page.getByRole("button", { name: t("dayLog:changeDate", { date: "" }) }).click();
   await app.getText(t("dayLog:pickDate")).waitFor();
   await app.captureScreen("day-log-date-picker");
+});
+
+test("day log on an assumed period day", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await putDayLogs(tracker, { [addDays(TODAY, -2)]: { periodFlag: "start" } });
+  await app.launchApp(tracker);
+  await app.getText(t("home:ring.period.assumedOverline")).waitFor();
+  await app.captureScreen("home-assumed");
+
+  await app.getText(t("home:summary.promptTitle")).click();
+  await app.getText(t("dayLog:period.assumed")).waitFor();
+  await app.captureScreen("day-log-assumed");
+});
+
+test("day log with very long content", async ({ app, createAccounts, t }) => {
+  const { tracker, partner } = await createAccounts("newCouple");
+  await tracker.api.updateProfile({ displayName: "María de los Ángeles Guadalupe" });
+  await partner.api.updateProfile({ displayName: "Maximiliano Alejandro Bartolomé" });
+  await putDayLogs(tracker, {
+    [TODAY]: {
+      mood: "overwhelmed",
+      symptoms: Object.fromEntries(SYMPTOM_IDS.map((symptomId) => [symptomId, "moderate"])),
+      cravings: ["salty", "Pickles", "Cold noodles with extra chili and sesame"],
+      exercised: true,
+      exerciseType: "custom",
+      exerciseCustom: "A long walk along the river with the dog",
+      notes: "".padEnd(MAX_NOTES_LENGTH, "Heat pad helped. Left work an hour early. "),
+    },
+  });
+  await app.launchApp(tracker);
+  await app.getText(t("records:moods.overwhelmed")).waitFor();
+  await app.captureScreen("home-long", { isFullHeight: true });
+
+  await app.getText(t("records:moods.overwhelmed")).click();
+  await app.getText(t("dayLog:saved")).waitFor();
+  await app.captureScreen("day-log-long", { isFullHeight: true });
 });
 
 test("day log with a conflict, then a storage failure", async ({ app, createAccounts, t }) => {

@@ -1,4 +1,4 @@
-import { type Cycle, findCycle } from "../cycle";
+import { type Cycle, findCycle, getCycleDay } from "../cycle";
 import { addDays, type LocalDate } from "../date";
 import { findDayLog } from "../dayLog";
 import type { PeriodAction, PeriodContext } from "./periodTypes";
@@ -8,8 +8,12 @@ export type PeriodButtonState = {
   loggedActions: PeriodAction[];
   /** The likely next tap, or `null` on a date that is a period day already. */
   suggestedAction: PeriodAction | null;
-  /** Also `true` on an unmarked day between two marks, where `loggedActions` is empty. */
-  isPeriodDay: boolean;
+  /** `null` unless the date is a logged period day. */
+  periodDay: number | null;
+  /** A period day with or without a mark of its own. */
+  isBetweenMarks: boolean;
+  /** After the latest mark of a period with no End, and within the usual period length. */
+  isAssumed: boolean;
 };
 
 function suggestAction(cycle: Cycle | undefined, date: LocalDate): PeriodAction {
@@ -24,11 +28,23 @@ export function getPeriodButtonState({
 }: PeriodContext & { date: LocalDate }): PeriodButtonState {
   const cycle = findCycle(analysis.cycles, date);
   if (!cycle || date > cycle.lastMarkedDate) {
-    return { loggedActions: [], suggestedAction: suggestAction(cycle, date), isPeriodDay: false };
+    return {
+      loggedActions: [],
+      suggestedAction: suggestAction(cycle, date),
+      periodDay: null,
+      isBetweenMarks: false,
+      isAssumed: cycle !== undefined && date <= cycle.lastPeriodDate,
+    };
   }
   const loggedActions: PeriodAction[] = [];
   if (date === cycle.startDate) loggedActions.push("start");
   if (findDayLog(sortedDayLogs, date)?.periodFlag === "ongoing") loggedActions.push("ongoing");
   if (date === cycle.endDate) loggedActions.push("end");
-  return { loggedActions, suggestedAction: null, isPeriodDay: true };
+  return {
+    loggedActions,
+    suggestedAction: null,
+    periodDay: getCycleDay(cycle, date),
+    isBetweenMarks: date > cycle.startDate && date < cycle.lastMarkedDate,
+    isAssumed: false,
+  };
 }

@@ -1,4 +1,4 @@
-import { type Cycle, findCycle, isPeriodOpen, type Period } from "../cycle";
+import { type Cycle, findCycle, getCycleDay, isPeriodOpen, type Period } from "../cycle";
 import { addDays, type LocalDate, MIN_DATE } from "../date";
 import type { ChangedFields, PeriodFlag } from "../dayLog";
 import { listMinimalChanges } from "./diffPeriods";
@@ -36,11 +36,14 @@ function planOngoing(tap: PeriodTap): PeriodPlan {
   return planSingleDay(tap, { periodFlag: "ongoing" });
 }
 
+function planEndOfPeriod(context: PeriodContext, period: Period, endDate: LocalDate): PeriodPlan {
+  return planPeriods(context, [period], [{ ...period, endDate, lastMarkedDate: endDate }]);
+}
+
 function planEnd(tap: PeriodTap): PeriodPlan {
   const { analysis, date } = tap;
   const period = findActivePeriod(tap);
-  if (period)
-    return planPeriods(tap, [period], [{ ...period, endDate: date, lastMarkedDate: date }]);
+  if (period) return planEndOfPeriod(tap, period, date);
 
   const minStartDate = findCycle(analysis.cycles, date)?.startDate ?? MIN_DATE;
   const usualStartDate = addDays(date, 1 - analysis.averages.avgPeriod);
@@ -49,19 +52,26 @@ function planEnd(tap: PeriodTap): PeriodPlan {
   return { kind: "askStartDate", endDate: date, suggestedStartDate, minStartDate };
 }
 
+/** Whether `date`, once unmarked, counts as an assumed day of `period` until an End precedes it. */
+function isAssumedWithoutMark(period: Period, { analysis, date }: PeriodTap): boolean {
+  return (
+    period.endDate === null &&
+    date >= period.lastMarkedDate &&
+    getCycleDay(period, date) <= analysis.averages.avgPeriod
+  );
+}
+
 /** Clearing a Start or an End moves it inward by a day, so the other period days remain. */
 function planClear(tap: PeriodTap): PeriodPlan {
-  const { date } = tap;
-  const period = findActivePeriod(tap);
+  const { analysis, date } = tap;
+  const period = findCycle(analysis.cycles, date);
   if (date === period?.startDate) {
-    const isOnlyDay = date === period.lastMarkedDate;
-    return planPeriods(
-      tap,
-      [period],
-      isOnlyDay ? [] : [{ ...period, startDate: addDays(date, 1) }],
-    );
+    const laterPart = { ...period, startDate: addDays(date, 1) };
+    return planPeriods(tap, [period], date === period.lastMarkedDate ? [] : [laterPart]);
   }
-  if (date === period?.endDate) return planEnd({ ...tap, date: addDays(date, -1) });
+  if (period && (date === period.endDate || isAssumedWithoutMark(period, tap))) {
+    return planEndOfPeriod(tap, period, addDays(date, -1));
+  }
   return planSingleDay(tap, { periodFlag: null, flow: null });
 }
 

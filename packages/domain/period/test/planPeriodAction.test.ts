@@ -124,6 +124,18 @@ describe("clearing a mark", () => {
     expect(applyTap(ENDED, "none", 5)).toEqual({ 1: "start", 4: "end" });
   });
 
+  it("ends the period before an assumed day", () => {
+    expect(applyTap({ 1: "start" }, "none", 4)).toEqual({ 1: "start", 3: "end" });
+  });
+
+  it("ends the period before a last Ongoing day that would become assumed", () => {
+    expect(applyTap({ 1: "start", 4: "ongoing" }, "none", 4)).toEqual({ 1: "start", 3: "end" });
+  });
+
+  it("stores no End when a last Ongoing day is past the usual length", () => {
+    expect(applyTap({ 1: "start", 9: "ongoing" }, "none", 9)).toEqual({ 1: "start" });
+  });
+
   it("clears the flow with the mark", () => {
     const context = analyzeFields({ "2026-03-01": { ...START, flow: "heavy" } }, "2026-03-01");
     const { changes } = planPeriodAction({ ...context, action: "none", date: "2026-03-01" });
@@ -168,9 +180,9 @@ describe("getPeriodButtonState", () => {
     [{ 1: "oneDay" }, 1, { loggedActions: ["start", "end"] }],
     [{ 1: "start" }, 2, { suggestedAction: "ongoing" }],
     [{ 1: "start", 2: "ongoing" }, 2, { loggedActions: ["ongoing"] }],
-    [{ 1: "start" }, 5, { suggestedAction: "end" }],
-    [{ 1: "start" }, 20, { suggestedAction: "start" }],
-    [ENDED, 3, { loggedActions: [], isPeriodDay: true }],
+    [{ 1: "start" }, 5, { suggestedAction: "end", isAssumed: true }],
+    [{ 1: "start" }, 20, { suggestedAction: "start", isAssumed: false }],
+    [ENDED, 3, { loggedActions: [], periodDay: 3, isBetweenMarks: true }],
   ])("with marks %j on day %i is %j", (marks, day, expected) => {
     expect(getPeriodButtonState({ ...analyzeMarks(marks), date: getMarchDate(day) })).toMatchObject(
       expected,

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useLocale } from "../../contexts/LocaleContext";
-import { Text } from "../common/Text";
+import { CharacterCount } from "../common/CharacterCount";
 import { NoteConflict } from "./NoteConflict";
 import { createNoteChange, getNoteText, type NoteField } from "./noteFields";
 import { StoredTextField } from "./StoredTextField";
@@ -13,7 +12,6 @@ import type { SectionProps } from "./useDayLogEditor";
 /** The text of `field`, followed by its conflicting versions. */
 export function NotesField({ editor, field }: SectionProps & { field: NoteField }): ReactNode {
   const { t } = useTranslation("dayLog");
-  const { formatNumber } = useLocale();
   const storedText = getNoteText(editor.dayLog, field);
   const conflictingNotes = editor.dayLog.conflictingNotes.filter((note) => note.field === field);
 
@@ -32,12 +30,7 @@ export function NotesField({ editor, field }: SectionProps & { field: NoteField 
         getChangedFields={(text) => createNoteChange(field, text)}
       />
       {storedText !== "" && (
-        <Text variant="caption" color="textMuted" className="px-1 text-right">
-          {t("characterCount", {
-            length: formatNumber(storedText.length),
-            maxLength: formatNumber(MAX_NOTES_LENGTH),
-          })}
-        </Text>
+        <CharacterCount length={storedText.length} maxLength={MAX_NOTES_LENGTH} />
       )}
       {conflictingNotes.map((note) => (
         <NoteConflict key={note.text} editor={editor} note={note} />

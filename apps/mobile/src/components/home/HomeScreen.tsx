@@ -9,6 +9,7 @@ import { NotesConflictRow } from "../syncStatus/NotesConflictRow";
 import { SyncNoticeRow } from "../syncStatus/SyncNoticeRow";
 import { CycleCard } from "./CycleCard";
 import { DaySummaryCard } from "./DaySummaryCard";
+import { FailedPullRow } from "./FailedPullRow";
 import { HomeHeader } from "./HomeHeader";
 import { NextStepRows } from "./NextStepRows";
 import { PatternRows } from "./PatternRows";
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactNode {
       <UnloggedPeriodCard />
       <RowGroup>
         <HiddenTodayRow />
+        <FailedPullRow />
         <NextStepRows status={status} />
         <SyncNoticeRow />
         <NotesConflictRow />

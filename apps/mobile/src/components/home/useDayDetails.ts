@@ -2,33 +2,49 @@ import { type DayLog, GYN_FLAGS } from "@twotide/domain";
 import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
+import { joinLabels } from "../../utils/joinLabels";
 import { getCravingLabel } from "../../utils/recordLabels";
+
+const MAX_NAMED_CRAVING_COUNT = 2;
 
 /**
  * Describes what `dayLog` holds besides its mood and symptoms. Others may see Home, so tests,
  * gynecology records and notes are named without their content.
  */
-export function useDayDetails(dayLog: DayLog): string[] {
-  const { t } = useTranslation("home");
+export function useDayDetails(dayLog: DayLog): string {
+  const { t } = useTranslation(["home", "dayLog"]);
   const { t: tRecords } = useTranslation("records");
   const { formatNumber } = useLocale();
   const { flow, sleepHours, sleepQuality, cravings, exercised, exerciseType, gyn } = dayLog;
-  const details: string[] = [];
+  const hasGynRecord = gyn.notes !== "" || GYN_FLAGS.some((flag) => gyn[flag]);
 
-  if (flow) details.push(t("summary.flow", { flow: tRecords(`flows.${flow}`) }));
-  if (sleepHours !== null) details.push(t("summary.sleep", { hours: formatNumber(sleepHours) }));
-  else if (sleepQuality !== null) details.push(tRecords("categories.sleep"));
-  if (cravings.length > 0) {
+  function describeSleep(): string | null {
+    if (sleepHours !== null) return t("summary.sleep", { hours: formatNumber(sleepHours) });
+    return sleepQuality && tRecords("categories.sleep");
+  }
+
+  function describeCravings(): string | null {
+    if (cravings.length === 0) return null;
+    if (cravings.length > MAX_NAMED_CRAVING_COUNT) {
+      return t("summary.cravingCount", { cravingCount: cravings.length });
+    }
     const labels = cravings.map((craving) => getCravingLabel(tRecords, craving));
-    details.push(t("summary.cravings", { cravings: labels.join(", ") }));
+    return t("summary.cravings", { cravings: labels.join(t("summary.cravingSeparator")) });
   }
-  if (exerciseType && exerciseType !== "custom")
-    details.push(tRecords(`exerciseTypes.${exerciseType}`));
-  else if (exercised) details.push(dayLog.exerciseCustom || tRecords("categories.exercise"));
-  if (dayLog.ovulationTest) details.push(tRecords("categories.ovulationTest"));
-  if (gyn.notes || GYN_FLAGS.some((flag) => gyn[flag])) {
-    details.push(tRecords("categories.gynecology"));
+
+  function describeExercise(): string | null {
+    if (exercised === false) return t("dayLog:exercise.skipped");
+    if (exerciseType && exerciseType !== "custom") return tRecords(`exerciseTypes.${exerciseType}`);
+    return dayLog.exerciseCustom?.trim() || (exercised && tRecords("categories.exercise"));
   }
-  if (dayLog.notes) details.push(tRecords("categories.notes"));
-  return details;
+
+  return joinLabels([
+    flow && t("summary.flow", { flow: tRecords(`flows.${flow}`) }),
+    describeSleep(),
+    describeCravings(),
+    describeExercise(),
+    dayLog.ovulationTest && tRecords("categories.ovulationTest"),
+    hasGynRecord ? tRecords("categories.gynecology") : null,
+    dayLog.notes && tRecords("categories.notes"),
+  ]);
 }

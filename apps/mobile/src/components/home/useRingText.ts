@@ -1,3 +1,4 @@
+import type { LocalDate } from "@twotide/domain";
 import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
@@ -24,6 +25,15 @@ export function useRingText(status: HomeStatus): RingText {
     };
   }
 
+  function getPeriodCaption(daysUntilNextStart: number, nextStart: LocalDate): string {
+    // The period has lasted into the next predicted one.
+    if (daysUntilNextStart === 0) return t("ring.stale.caption");
+    return t("ring.period.caption", {
+      count: daysUntilNextStart,
+      date: formatDate(nextStart, "short"),
+    });
+  }
+
   switch (status.kind) {
     case "loading":
       if (!status.isWaitingForConnection) return getPhrase("loading");
@@ -48,10 +58,7 @@ export function useRingText(status: HomeStatus): RingText {
       return {
         overline: t(status.isAssumed ? "ring.period.assumedOverline" : "ring.period.overline"),
         headline: t("ring.period.headline", { day: status.cycleDay }),
-        caption: t("ring.period.caption", {
-          count: status.daysUntilNextStart,
-          date: formatDate(status.prediction.nextStart, "short"),
-        }),
+        caption: getPeriodCaption(status.daysUntilNextStart, status.prediction.nextStart),
       };
     case "countdown":
       if (status.daysUntilNextStart === 0) {

@@ -6,7 +6,7 @@ import {
   planPastPeriod,
   planPeriodAction,
 } from "@twotide/domain";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
@@ -36,11 +36,17 @@ export function usePeriodActions(): PeriodActions {
   const sortedDayLogs = useSyncState((state) => state.dayLogs);
   const analysis = useCycleAnalysis();
   const [question, setQuestion] = useState<PeriodQuestion | null>(null);
+  const lastSavedActionRef = useRef<PeriodFlag | null>(null);
 
   function saveChanges(changes: DayLogChange[], action: PeriodFlag): void {
     setQuestion(null);
-    if (changes.length === 0) showToast({ message: t("period.alreadyLogged") });
-    else saveLogChanges(changes, t(`period.saved.${action}`));
+    if (changes.length > 0) {
+      lastSavedActionRef.current = action;
+      saveLogChanges(changes, t(`period.saved.${action}`));
+    } else if (action !== lastSavedActionRef.current) {
+      // After a double tap, this toast would replace the one with Undo.
+      showToast({ message: t("period.alreadyLogged") });
+    }
   }
 
   function executePlan(plan: PeriodPlan, action: PeriodFlag): void {

@@ -1,8 +1,14 @@
-import { launchTracker, openTodayLog } from "../../home/test/trackerDriver";
+import { pressLabel } from "../../../../test/launchApp";
+import { launchTracker } from "../../../../test/launchTracker";
+import { openTodayLog } from "../../home/test/trackerDriver";
 
-/** Takes the arguments of `launchTracker`, and opens today's Day Log. */
-export async function launchDayLog(dayLogs, options) {
-  const result = await launchTracker(dayLogs, options);
+/** Takes the options of `launchTracker`, and opens today's Day Log. */
+export async function launchDayLog(options) {
+  const result = await launchTracker(options);
   await openTodayLog();
   return result;
+}
+
+export async function pressLabels(labels) {
+  for (const label of labels) await pressLabel(label);
 }

@@ -86,12 +86,11 @@ it("never uploads a tap that was corrected before leaving", async () => {
 
 it("keeps one record for a date that is saved three times west of UTC", async () => {
   const phoneOptions = { now: "2026-10-13T22:00:00-07:00", timeZone: "America/Los_Angeles" };
-  const { tracker, phone } = await launchDayLog({}, phoneOptions);
+  const { tracker, phone } = await launchDayLog(phoneOptions);
 
   for (const mood of ["Down", "Anxious", "Okay"]) {
     await pressLabel(mood);
-    await phone.setAppState("background");
-    await phone.setAppState("active");
+    await phone.resumeApp();
   }
 
   await waitForServerLogs(tracker, [{ date: "2026-10-13", mood: "okay" }]);

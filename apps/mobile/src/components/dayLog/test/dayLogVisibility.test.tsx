@@ -1,8 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { launchSignedIn, pressLabel } from "../../../../test/launchApp";
+import { launchTracker } from "../../../../test/launchTracker";
 import { createAccounts, TODAY } from "../../../../test/testApi";
-import { launchTracker, openTodayLog } from "../../home/test/trackerDriver";
+import { openTodayLog } from "../../home/test/trackerDriver";
 import { launchDayLog } from "./dayLogDriver";
 
 /** Returns the titles of the sections whose tag reads `tagText`. */
@@ -19,7 +20,7 @@ it("shows no tag without a link", async () => {
 });
 
 it("tags today's sections by the default switches", async () => {
-  await launchDayLog({}, { scenario: "newCouple" });
+  await launchDayLog({ scenario: "newCouple" });
 
   expect(listSections("Jun sees this")).toEqual([
     "Period",
@@ -32,7 +33,7 @@ it("tags today's sections by the default switches", async () => {
 });
 
 it("says that a day before the link affects only the phase", async () => {
-  await launchDayLog({}, { scenario: "newCouple" });
+  await launchDayLog({ scenario: "newCouple" });
 
   await pressLabel("Tuesday, March 23");
 
@@ -40,15 +41,16 @@ it("says that a day before the link affects only the phase", async () => {
 });
 
 it("says that past symptoms since the link reach the partner as patterns", async () => {
-  await launchDayLog({}, { scenario: "newCouple", now: "2027-03-25T12:00:00Z" });
+  const { phone } = await launchDayLog({ scenario: "newCouple" });
 
-  await pressLabel("Wednesday, March 24");
+  phone.now = "2027-03-25T12:00:00Z";
+  await phone.resumeApp();
 
   expect(listSections("Jun sees patterns")).toEqual(["Symptoms"]);
 });
 
 it("shares nothing after the trial has expired", async () => {
-  await launchDayLog({}, { scenario: "expiredCouple" });
+  await launchDayLog({ scenario: "expiredCouple" });
 
   expect(listSections("Only you")).toHaveLength(9);
 });
@@ -66,7 +68,7 @@ it("shares nothing on a hidden day", async () => {
 
 it("does not promise privacy before the server confirms a hide", async () => {
   const deviceSettings = { hasSeenHideNotice: true };
-  const { phone } = await launchTracker({}, { scenario: "newCouple", deviceSettings });
+  const { phone } = await launchTracker({ scenario: "newCouple", deviceSettings });
   phone.isOnline = false;
 
   await pressLabel(/^Hide today/);
