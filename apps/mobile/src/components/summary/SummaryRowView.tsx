@@ -15,9 +15,14 @@ export function SummaryRowView({ title, detail, value, bar, userText }: SummaryR
       </View>
       {bar && (
         <View className="my-1 h-2 flex-row gap-0.5">
-          <View className="rounded-full bg-period" style={{ width: `${bar.periodRatio * 100}%` }} />
+          {bar.periodRatio > 0 && (
+            <View
+              className="rounded-full bg-period"
+              style={{ width: `${bar.periodRatio * 100}%` }}
+            />
+          )}
           <View
-            className="shrink rounded-full bg-border"
+            className="shrink rounded-full bg-accent opacity-40"
             style={{ width: `${bar.otherRatio * 100}%` }}
           />
         </View>

@@ -41,8 +41,7 @@ export function describeGynecology(
     t("gynecology.total", { name: t(`records:gyn.${flag}`), count: dayCount }),
   );
   const rows = gynRecords.map(({ startDate, endDate, flags, notes }) => ({
-    // With no-break spaces, a range wraps only after its dash.
-    title: formatDateRange(startDate, endDate, "shortWithYear").replace(/([^–]) /g, "$1\u00a0"),
+    title: formatDateRange(startDate, endDate, "shortWithYear"),
     detail: joinLabels(flags.map((flag) => t(`records:gyn.${flag}`))),
     userText: notes,
   }));

@@ -4,7 +4,10 @@ import themes from "../../theme/themes.json";
 const colors = themes.aquaCream.light;
 
 export const SUMMARY_STYLESHEET = `
-@page { margin: 48pt; }
+@page {
+  margin: 48pt;
+  @bottom-right { content: counter(page) " / " counter(pages); color: ${colors.textMuted}; font: 8pt sans-serif; }
+}
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
   color: ${colors.text};
@@ -34,7 +37,7 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 2.5pt 0; text-align: left; vertical-align: top; }
 tbody th, tbody td, .empty { border-top: 0.5pt solid ${colors.border}; }
 th:first-child { width: 20%; padding-right: 8pt; }
-tbody th { font-weight: 600; }
+tbody th { font-weight: 600; text-wrap: balance; }
 .bar-column { width: 20%; }
 .value { width: 11%; text-align: right; }
 td.value { font-weight: 600; }
@@ -45,7 +48,7 @@ p + .user-text { color: ${colors.textMuted}; }
 .bar { display: flex; height: 6pt; margin: 4pt 0 0 8pt; }
 .swatch { display: inline-block; width: 6pt; height: 6pt; margin: 0 3pt 0 8pt; border-radius: 3pt; }
 .period { background: ${colors.period}; }
-.other { background: ${colors.border}; }
+.other { background: ${colors.accent}; opacity: 0.4; }
 
 footer { margin-top: 12pt; break-inside: avoid; }
 `;

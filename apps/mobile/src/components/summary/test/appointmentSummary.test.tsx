@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { launchSignedIn, openTab, pressLabel } from "../../../../test/launchApp";
+import { openTab, pressLabel } from "../../../../test/launchApp";
 import { launchBeforeFirstPull } from "../../../../test/launchBeforeFirstPull";
-import { createAccounts, putDayLogs } from "../../../../test/testApi";
+import { launchTracker } from "../../../../test/launchTracker";
+import { createAccounts } from "../../../../test/testApi";
 
 const LOGS = {
   "2026-06-10": { gyn: { itching: true } },
@@ -13,10 +14,8 @@ const LOGS = {
   "2027-03-01": { periodFlag: "start" },
 };
 
-async function openSummary(changedFieldsByDate) {
-  const { tracker } = await createAccounts("emptyTracker");
-  if (changedFieldsByDate) await putDayLogs(tracker, changedFieldsByDate);
-  const phone = await launchSignedIn(tracker);
+async function openSummary(dayLogs) {
+  const { phone } = await launchTracker({ dayLogs });
   await openTab("Archive");
   await pressLabel("For your doctor");
   return phone;
@@ -73,9 +72,7 @@ it("keeps markup in user text as text", async () => {
 });
 
 it("writes the PDF in the user's language", async () => {
-  const { tracker } = await createAccounts("emptyTracker", { language: "ko" });
-  await putDayLogs(tracker, LOGS);
-  const phone = await launchSignedIn(tracker, { languageTags: ["ko-KR"] });
+  const { phone } = await launchTracker({ dayLogs: LOGS, language: "ko", languageTags: ["ko-KR"] });
   await openTab("기록");
   await pressLabel("진료 준비");
 
