@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { useSyncStore } from "../../contexts/SyncContext";
+import { joinLabels } from "../../utils/joinLabels";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Card } from "../common/Card";
@@ -49,7 +50,7 @@ export function RejectedEditCard({ edit }: { edit: RejectedEdit }): ReactNode {
       <View>
         <Text weight="semibold">{date}</Text>
         <Text variant="secondary" color="textMuted">
-          {[...new Set(categoryLabels)].join(" · ")}
+          {joinLabels([...new Set(categoryLabels)])}
         </Text>
       </View>
       {typedText ? <Text selectable>{typedText}</Text> : null}

@@ -5,9 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useSyncState, useSyncStore } from "../../contexts/SyncContext";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
+import { RowGroup } from "../common/RowGroup";
 import { Screen } from "../common/Screen";
 import { SectionLabel } from "../common/SectionLabel";
 import { StackHeader } from "../common/StackHeader";
+import { NotesConflictRow } from "./NotesConflictRow";
 import { PendingChangeList } from "./PendingChangeList";
 import { RejectedEditCard } from "./RejectedEditCard";
 import { useSyncSummary } from "./useSyncSummary";
@@ -30,6 +32,9 @@ export function SyncStatusScreen(): ReactNode {
           onPress={syncStore.syncChanges}
         />
       </EmptyState>
+      <RowGroup>
+        <NotesConflictRow />
+      </RowGroup>
       {rejectedEdits.length > 0 && <SectionLabel>{t("rejectedHeading")}</SectionLabel>}
       {rejectedEdits.map((edit) => (
         <RejectedEditCard key={edit.id} edit={edit} />

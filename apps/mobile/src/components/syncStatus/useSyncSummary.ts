@@ -1,6 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -23,6 +24,7 @@ export function useSyncSummary(): SyncSummary {
   const rejectedCount = useSyncState((state) => state.rejectedEdits.length);
   const pendingCount = useSyncState((state) => state.pendingEditCount);
   const connectionStatus = useSyncState((state) => state.connectionStatus);
+  const hasCompletedPull = useSyncState((state) => state.hasCompletedPull);
 
   if (hasStorageFailure) {
     return {
@@ -53,12 +55,19 @@ export function useSyncSummary(): SyncSummary {
       noticeTone: connectionStatus === "online" ? undefined : "muted",
     };
   }
-  if (connectionStatus === "online") {
-    return { icon: CloudCheck, title: t("synced.title"), description: t("synced.description") };
+  if (connectionStatus !== "online") {
+    return {
+      icon: CloudOff,
+      title: t(`${connectionStatus}.title`),
+      description: t(`${connectionStatus}.description`),
+    };
   }
-  return {
-    icon: CloudOff,
-    title: t(`${connectionStatus}.title`),
-    description: t(`${connectionStatus}.description`),
-  };
+  if (!hasCompletedPull) {
+    return {
+      icon: CloudDownload,
+      title: t("downloading.title"),
+      description: t("downloading.description"),
+    };
+  }
+  return { icon: CloudCheck, title: t("synced.title"), description: t("synced.description") };
 }

@@ -1,13 +1,11 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { launchSignedIn, pressButton, pressLabel } from "../../../../test/launchApp";
+import { launchSignedIn, pressButton, pressLabel, pressText } from "../../../../test/launchApp";
+import { launchBeforeFirstPull } from "../../../../test/launchBeforeFirstPull";
+import { launchTracker } from "../../../../test/launchTracker";
 import { createAccounts, devClient, NOW } from "../../../../test/testApi";
 
 const NEXT_WEEK = "2027-03-31T12:00:00.000Z";
-
-async function pressText(text) {
-  await fireEventAsync.press(await screen.findByText(text));
-}
 
 /** The phone's date is a week ahead, so the server refuses its log as a future day. */
 async function openRejectedStart() {
@@ -19,14 +17,26 @@ async function openRejectedStart() {
 }
 
 it("lists the days that are not synced yet", async () => {
-  const { tracker } = await createAccounts("emptyTracker");
-  const phone = await launchSignedIn(tracker);
+  const { phone } = await launchTracker();
   phone.isOnline = false;
 
   await pressLabel("Start");
   await pressText("1 change saved on this phone");
 
   expect(screen.getByText("March 24, 2027")).toBeOnTheScreen();
+});
+
+it("does not claim to be synced during the first download", async () => {
+  const { tracker } = await createAccounts("emptyTracker");
+  const phone = await launchBeforeFirstPull(tracker);
+  await pressLabel("Settings");
+  await pressText("Sync");
+
+  phone.canPullLogs = true;
+  phone.interceptRequests("GET /sharing", () => new Promise(() => undefined));
+  await phone.restoreConnection();
+
+  expect(await screen.findByText("Downloading your records")).toBeOnTheScreen();
 });
 
 it("sends a rejected edit again on retry", async () => {
@@ -53,8 +63,7 @@ it("discards a rejected edit after a confirmation", async () => {
 });
 
 it("reports a storage failure until the write succeeds", async () => {
-  const { tracker } = await createAccounts("emptyTracker");
-  const phone = await launchSignedIn(tracker);
+  const { phone } = await launchTracker();
   phone.isStorageFull = true;
   await pressLabel("Start");
   await pressText("This phone couldn’t save");
