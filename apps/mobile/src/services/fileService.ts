@@ -52,6 +52,7 @@ export function deleteExpiredFiles(): void {
       const ageMs = Date.now() - (entry.info().modificationTime ?? 0);
       if (ageMs >= SHARED_FILE_LIFETIME_MS) entry.delete();
     }
+    if (directory.list().length > 0) setTimeout(deleteExpiredFiles, SHARED_FILE_LIFETIME_MS);
   } catch {
     // The next launch repeats a failed deletion.
   }

@@ -117,6 +117,16 @@ describe("a shared file", () => {
     expect(getSharedFile().exists).toBe(false);
   });
 
+  it("is deleted after a launch within its five minutes", async () => {
+    await shareCsv();
+    jest.clearAllTimers();
+
+    deleteExpiredFiles();
+    jest.advanceTimersByTime(5 * MINUTE_MS);
+
+    expect(getSharedFile().exists).toBe(false);
+  });
+
   it("is deleted at a later launch when the app was killed", async () => {
     await shareCsv();
     jest.clearAllTimers();
