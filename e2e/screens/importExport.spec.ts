@@ -23,6 +23,12 @@ last Tuesday,,
 2027-03-01,2027-03-05,
 2027-03-29,2027-04-02,`;
 
+async function openImport(app, tracker, t) {
+  await app.launchApp(tracker);
+  await app.pressButton(t("common:settings"));
+  await app.pressButton(t("settings:records.import"));
+}
+
 async function selectFile(app, buttonName, content) {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent("filechooser"),
@@ -42,24 +48,21 @@ async function captureStep(app, title, name) {
 
 test("import @main", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("emptyTracker");
-  await app.launchApp(tracker);
-  await app.pressButton(t("common:settings"));
-  await app.pressButton(t("settings:records.import"));
+  await openImport(app, tracker, t);
   await captureStep(app, t("importExport:start.title"), "import-start");
 
   await selectFile(app, t("importExport:import.chooseFile"), createClueFile());
   await captureStep(app, t("importExport:preview.title", { source: "Clue" }), "import-preview");
 
   await app.pressButton(t("importExport:preview.confirm"));
+  await app.getText(t("sync:status.synced.title")).waitFor();
   await captureStep(app, t("importExport:done.title"), "import-done");
 });
 
 test("import states", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("emptyTracker");
   await putDayLogs(tracker, { "2027-03-03": { periodFlag: "start" } });
-  await app.launchApp(tracker);
-  await app.pressButton(t("common:settings"));
-  await app.pressButton(t("settings:records.import"));
+  await openImport(app, tracker, t);
   const anotherFileLabel = t("importExport:import.chooseAnotherFile");
 
   await selectFile(app, t("importExport:import.chooseFile"), '{"a":1}');
@@ -75,12 +78,20 @@ test("import states", async ({ app, createAccounts, t }) => {
   await app.getText(t("importExport:dateOrder.dayFirst")).click();
   await captureStep(app, t("importExport:preview.nothingNewTitle"), "import-nothing-new");
 
-  await app.pressButton(anotherFileLabel);
-  await selectFile(app, t("importExport:import.chooseFile"), SPREADSHEET);
+  await selectFile(app, anotherFileLabel, SPREADSHEET);
   await captureStep(app, t("importExport:conflicts.heading"), "import-conflict");
 
   await app.getText(t("importExport:skipped.title", { count: 10 })).click();
   await captureStep(app, t("importExport:skipped.reasons.invalidDate"), "import-skipped");
+});
+
+test("import before the first pull", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await app.page.route("**/daylogs?*", (route) => route.abort());
+  await openImport(app, tracker, t);
+
+  await selectFile(app, t("importExport:import.chooseFile"), SPREADSHEET);
+  await captureStep(app, t("common:errors.networkTitle"), "import-offline");
 });
 
 test("export", async ({ app, createAccounts, t }) => {

@@ -11,7 +11,7 @@ import { useImportWrite } from "./useImportWrite";
 
 export function ImportScreen(): ReactNode {
   useSyncOnMount();
-  const { parseResult, fileSelection, selectDateOrder, clearFile } = useImportFile();
+  const { parseResult, fileKey, fileSelection, selectDateOrder } = useImportFile();
   const { writePlan, isWriting, progress, writtenPlan, hasFailed } = useImportWrite();
 
   if (writtenPlan) return <DoneStep plan={writtenPlan} />;
@@ -19,10 +19,11 @@ export function ImportScreen(): ReactNode {
   if (parseResult?.status === "parsed") {
     return (
       <PreviewStep
+        key={fileKey}
         parsedFile={parseResult}
         hasWriteFailed={hasFailed}
         onConfirm={writePlan}
-        onClearFile={clearFile}
+        onChooseFile={fileSelection.runAction}
       />
     );
   }
@@ -30,7 +31,5 @@ export function ImportScreen(): ReactNode {
     return <DateOrderStep question={parseResult} onSelect={selectDateOrder} />;
   }
   // The key scrolls a new refusal into view.
-  return (
-    <SelectFileStep key={parseResult?.cause} refusal={parseResult} fileSelection={fileSelection} />
-  );
+  return <SelectFileStep key={fileKey} refusal={parseResult} fileSelection={fileSelection} />;
 }

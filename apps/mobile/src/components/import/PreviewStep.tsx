@@ -1,70 +1,32 @@
 import type { ImportPlan, ParsedFile } from "@twotide/import-export";
-import Download from "lucide-react-native/icons/download";
-import FileSearch from "lucide-react-native/icons/file-search";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useLocale } from "../../contexts/LocaleContext";
 import { useSyncState } from "../../contexts/SyncContext";
 import { Button } from "../common/Button";
 import { ErrorText } from "../common/ErrorText";
 import { FirstPullGate } from "../common/FirstPullGate";
-import { IllustratedHeading } from "../common/IllustratedHeading";
 import { SectionLabel } from "../common/SectionLabel";
 import { Text } from "../common/Text";
 import { ImportFrame } from "./ImportFrame";
 import { PeriodConflictCard } from "./PeriodConflictCard";
+import { PreviewHeading } from "./PreviewHeading";
 import { PreviewRows } from "./PreviewRows";
 import { SkippedEntriesRow } from "./SkippedEntriesRow";
 import { useImportPlan } from "./useImportPlan";
-
-type PreviewHeadingProps = { plan: ImportPlan; hasUsableDays: boolean };
-
-function PreviewHeading({ plan, hasUsableDays }: PreviewHeadingProps): ReactNode {
-  const { t } = useTranslation("importExport");
-  const { formatDateRange } = useLocale();
-  const { source, dateRange } = plan.preview;
-
-  if (!plan.hasChanges) {
-    return (
-      <IllustratedHeading
-        icon={FileSearch}
-        title={t("preview.nothingNewTitle")}
-        description={
-          hasUsableDays ? t("preview.nothingNewDescription") : t("preview.nothingUsableDescription")
-        }
-      />
-    );
-  }
-  return (
-    <IllustratedHeading
-      icon={Download}
-      title={
-        source === "spreadsheet"
-          ? t("preview.spreadsheetTitle")
-          : t("preview.title", { source: t(`sources.${source}.name`) })
-      }
-      description={
-        dateRange
-          ? formatDateRange(dateRange.startDate, dateRange.endDate, "shortWithYear")
-          : undefined
-      }
-    />
-  );
-}
 
 type PreviewStepProps = {
   parsedFile: ParsedFile;
   hasWriteFailed: boolean;
   onConfirm: (plan: ImportPlan) => void;
-  onClearFile: () => void;
+  onChooseFile: () => void;
 };
 
 export function PreviewStep({
   parsedFile,
   hasWriteFailed,
   onConfirm,
-  onClearFile,
+  onChooseFile,
 }: PreviewStepProps): ReactNode {
   const { t } = useTranslation(["importExport", "common"]);
   const { plan, resolveConflict } = useImportPlan(parsedFile);
@@ -99,10 +61,10 @@ export function PreviewStep({
           {replacesPeriods ? t("preview.periodsReplaced") : t("preview.storedWins")}
         </Text>
         <Button
-          variant="text"
+          variant={plan.hasChanges ? "text" : "secondary"}
           size="compact"
           label={t("import.chooseAnotherFile")}
-          onPress={onClearFile}
+          onPress={onChooseFile}
         />
       </FirstPullGate>
     </ImportFrame>

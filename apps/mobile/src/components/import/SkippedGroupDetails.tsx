@@ -61,7 +61,6 @@ function EntryList({ entries }: { entries: SkippedEntry[] }): ReactNode {
 export function SkippedGroupDetails({ reason, entries }: SkippedGroup): ReactNode {
   const { t } = useTranslation("importExport");
   const { formatNumber } = useLocale();
-  const hasNoField = isUntrackedType(reason) || reason === "otherRecord";
 
   return (
     <View className="border-border border-t py-3">
@@ -72,7 +71,7 @@ export function SkippedGroupDetails({ reason, entries }: SkippedGroup): ReactNod
         <Text weight="semibold">{formatNumber(entries.length)}</Text>
       </View>
       <Text variant="secondary" color="textMuted">
-        {hasNoField ? t("skipped.noField") : t(`skipped.reasons.${reason}`)}
+        {isUntrackedType(reason) ? t("skipped.noField") : t(`skipped.reasons.${reason}`)}
       </Text>
       {!isUntrackedType(reason) && reason !== "sex" && <EntryList entries={entries} />}
     </View>

@@ -1,5 +1,6 @@
 import {
   type DateOrder,
+  decodeImportFile,
   MAX_IMPORT_BYTES,
   type ParseResult,
   parseImportFile,
@@ -13,15 +14,17 @@ import { type AsyncAction, useAsyncAction } from "../../hooks/useAsyncAction";
 type ImportFile = {
   /** `null` until a file is chosen. */
   parseResult: ParseResult | null;
+  /** Changes with each chosen file. */
+  fileKey: number;
   fileSelection: AsyncAction;
   selectDateOrder: (dateOrder: DateOrder) => void;
-  clearFile: () => void;
 };
 
 export function useImportFile(): ImportFile {
   const { files, clock } = useServices();
   const textRef = useRef("");
   const [parseResult, setParseResult] = useState<ParseResult | null>(null);
+  const [fileKey, setFileKey] = useState(0);
 
   function parseText(dateOrder?: DateOrder): void {
     setParseResult(parseImportFile({ text: textRef.current, today: getToday(clock), dateOrder }));
@@ -30,22 +33,19 @@ export function useImportFile(): ImportFile {
   const fileSelection = useAsyncAction(async () => {
     const file = await files.pickFile();
     if (!file) return;
+    setParseResult(null);
+    setFileKey(fileKey + 1);
     try {
       if (file.byteCount > MAX_IMPORT_BYTES) {
         setParseResult({ status: "refused", cause: "tooLarge" });
         return;
       }
-      textRef.current = new TextDecoder().decode(await file.readBytes());
+      textRef.current = decodeImportFile(await file.readBytes());
       parseText();
     } finally {
       file.deleteCopy();
     }
   });
 
-  return {
-    parseResult,
-    fileSelection,
-    selectDateOrder: parseText,
-    clearFile: () => setParseResult(null),
-  };
+  return { parseResult, fileKey, fileSelection, selectDateOrder: parseText };
 }
