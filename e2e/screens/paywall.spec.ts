@@ -5,10 +5,6 @@ async function openPaywall(app, t) {
   await app.getText(t("settings:account.subscription")).click();
 }
 
-function pressSubscribe(app, t) {
-  return app.pressButton(t("paywall:subscribeWithSecondTrial", { count: 7 }));
-}
-
 test("paywall @main", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("newCouple");
   await app.launchApp(tracker);
@@ -30,7 +26,7 @@ test("paywall from an ended trial to a subscription", async ({
   await app.captureScreen("paywall-partner-expired", { isFullHeight: true });
 
   await app.setNetworkStatus("offline");
-  await pressSubscribe(app, t);
+  await app.pressButton(t("paywall:subscribeWithSecondTrial", { count: 7 }));
   await app.getText(t("paywall:undelivered.title")).waitFor();
   await app.captureScreen("paywall-undelivered", { isFullHeight: true });
 
@@ -52,7 +48,7 @@ test("paywall of a solo tracker with a pending purchase", async ({ app, createAc
   await app.getText(t("paywall:plans.yearly.name")).waitFor();
   await app.captureScreen("paywall-solo", { isFullHeight: true });
 
-  await pressSubscribe(app, t);
+  await app.pressButton(t("paywall:subscribeWithTrial", { count: 7 }));
   await app.getText(t("paywall:pending.title")).waitFor();
   await app.captureScreen("paywall-pending", { isFullHeight: true });
 });
@@ -65,6 +61,11 @@ const STORE_STATES = [
     textKey: "store.unreachableTitle",
   },
   { name: "unavailable", purchases: { priceByPlan: {} }, textKey: "store.unavailableTitle" },
+  {
+    name: "refused",
+    purchases: { subscription: { id: "", plan: "monthly", status: "active" } },
+    textKey: "refused.invalid",
+  },
 ];
 
 for (const { name, purchases, textKey } of STORE_STATES) {

@@ -9,6 +9,7 @@ import { AppMark } from "../common/AppMark";
 import { Banner } from "../common/Banner";
 import { ErrorText } from "../common/ErrorText";
 import { Screen } from "../common/Screen";
+import { Tag } from "../common/Tag";
 import { Text } from "../common/Text";
 import { BenefitList } from "./BenefitList";
 import { OfferFooter } from "./OfferFooter";
@@ -17,6 +18,19 @@ import { StoreUnavailableCard } from "./StoreNoticeCards";
 import { StoreOffer } from "./StoreOffer";
 import { useAudience } from "./useAudience";
 import type { DeliveryStatus } from "./usePurchaseDelivery";
+import { useSubscriptionStatus } from "./useSubscriptionStatus";
+
+function OfferHeader(): ReactNode {
+  const { t } = useTranslation("paywall");
+  const { status, trialDayCount } = useSubscriptionStatus();
+  const hasTag = status === "trial" || status === "trialEnded" || status === "subscriptionEnded";
+
+  return (
+    <PaywallHeader>
+      {hasTag && <Tag tone="warning" label={t(`tag.${status}`, { count: trialDayCount })} />}
+    </PaywallHeader>
+  );
+}
 
 export function OfferView({ deliveryStatus }: { deliveryStatus: DeliveryStatus }): ReactNode {
   const { t } = useTranslation("paywall");
@@ -26,7 +40,7 @@ export function OfferView({ deliveryStatus }: { deliveryStatus: DeliveryStatus }
   const isRefused = deliveryStatus === "inUse" || deliveryStatus === "invalid";
 
   return (
-    <Screen header={<PaywallHeader />}>
+    <Screen header={<OfferHeader />}>
       <View className="gap-4 px-3 pb-1">
         <View className="items-center gap-2.5">
           <AppMark size={64} />

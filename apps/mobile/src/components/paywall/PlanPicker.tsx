@@ -5,13 +5,13 @@ import { View } from "react-native";
 
 import { useToday } from "../../contexts/ClockContext";
 import { useLocale } from "../../contexts/LocaleContext";
-import { useSyncState } from "../../contexts/SyncContext";
 import type { StorePlan } from "../../services/purchaseService";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
 import { PlanOption } from "./PlanOption";
 import { calculateSavingPercent } from "./planPricing";
 import { StoreUnavailableCard } from "./StoreNoticeCards";
+import { useSubscriptionStatus } from "./useSubscriptionStatus";
 
 type PlanPickerProps = {
   storePlans: StorePlan[];
@@ -29,14 +29,15 @@ export function PlanPicker({
   const { t } = useTranslation("paywall");
   const { formatDate, formatPrice } = useLocale();
   const today = useToday();
-  const hasHadAccess = useSyncState((state) => state.entitlement.source !== null);
+  const { status } = useSubscriptionStatus();
   const [preferredPlan, setPreferredPlan] = useState<Plan>("yearly");
 
   const selectedPlan = storePlans.find(({ plan }) => plan === preferredPlan) ?? storePlans[0];
   if (!selectedPlan) return <StoreUnavailableCard />;
 
   const { plan, price, currencyCode, trialDayCount } = selectedPlan;
-  const trialKey = hasHadAccess ? "subscribeWithSecondTrial" : "subscribeWithTrial";
+  // The store's trial starts at the purchase, so it adds all its days only after the signup trial.
+  const trialKey = status === "trialEnded" ? "subscribeWithSecondTrial" : "subscribeWithTrial";
   const renewalKey = trialDayCount > 0 ? "renewalAfterTrial" : "renewal";
   const firstChargeDate = addDays(today, trialDayCount);
 

@@ -13,21 +13,23 @@ import { useStoreActions } from "./useStoreActions";
 export function StoreOffer({ purchases }: { purchases: PurchaseService }): ReactNode {
   const { t } = useTranslation("paywall");
   const plansQuery = useQuery({ queryKey: ["storePlans"], queryFn: purchases.getPlans });
+  // Cached plans can name an old price, or a trial that has been used since.
+  const isCurrent = plansQuery.isFetchedAfterMount;
   const { purchase, restore } = useStoreActions(purchases);
 
   return (
     <>
       <View className="grow">
-        {plansQuery.isPending && (
+        {!isCurrent && (
           <Skeleton>
             <SkeletonBlock className="h-[74px] rounded-card" />
             <SkeletonBlock className="h-[74px] rounded-card" />
           </Skeleton>
         )}
-        {plansQuery.isError && (
+        {isCurrent && plansQuery.isError && (
           <StoreUnreachableCard isRetrying={plansQuery.isFetching} onRetry={plansQuery.refetch} />
         )}
-        {plansQuery.isSuccess && (
+        {isCurrent && plansQuery.isSuccess && (
           <PlanPicker
             storePlans={plansQuery.data}
             isPurchasing={purchase.isPending}

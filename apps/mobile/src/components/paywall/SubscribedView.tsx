@@ -42,6 +42,7 @@ function PlanDetails(): ReactNode {
 export function SubscribedView({ isOwner }: { isOwner: boolean }): ReactNode {
   const { t } = useTranslation(["paywall", "common"]);
   const navigation = useNavigation();
+  const { purchases } = useServices();
   const name = useLinkedName();
 
   return (
@@ -66,7 +67,7 @@ export function SubscribedView({ isOwner }: { isOwner: boolean }): ReactNode {
       <Card>
         <BenefitList />
       </Card>
-      {isOwner && (
+      {isOwner && purchases && (
         <Text variant="caption" color="textMuted" className="px-4 text-center">
           {t("subscribed.manage")}
         </Text>

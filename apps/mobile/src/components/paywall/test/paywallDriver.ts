@@ -1,7 +1,7 @@
 import { pressLabel } from "../../../../test/launchApp";
 import { launchSettings } from "../../settings/test/settingsDriver";
 
-export const SUBSCRIBE_LABEL = "Subscribe with 7 more days free";
+export const SUBSCRIBE_LABEL = "Subscribe with 7 days free";
 export const SUBSCRIBED_TITLE = "You’re subscribed";
 
 /** `storeState` is the fake store's initial state. */
