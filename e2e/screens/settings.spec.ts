@@ -9,7 +9,7 @@ async function openSettings(app, t) {
 async function captureSheet(app, rowTitle, name) {
   await app.getText(rowTitle).click();
   await app.page.getByRole("dialog").waitFor();
-  await app.captureScreen(name);
+  await app.captureScreen(name, { isFullHeight: true });
   await app.page.keyboard.press("Escape");
   await app.page.getByRole("dialog").waitFor({ state: "detached" });
 }
@@ -21,7 +21,7 @@ test("settings @main", async ({ app, createAccounts, t }) => {
   await app.captureScreen("settings-tracker", { isFullHeight: true });
 });
 
-test("settings sheets and legal documents", async ({ app, createAccounts, t }) => {
+test("settings sheets", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("newCouple");
   await app.launchApp(tracker);
   await openSettings(app, t);
@@ -40,6 +40,17 @@ test("settings sheets and legal documents", async ({ app, createAccounts, t }) =
   await app.typeText(t("settings:name.label"), "Maria Alexandra Guadalupe de los Ángeles");
   await app.pressButton(t("common:actions.save"));
   await captureSheet(app, t("settings:signOut.action"), "settings-sign-out-unsynced");
+
+  await app.getText(t("settings:deleteRecords.action")).click();
+  await app.pressButton(t("settings:deleteForever"));
+  await app.getText(t("common:errors.network")).waitFor();
+  await app.captureScreen("settings-delete-records-offline", { isFullHeight: true });
+});
+
+test("legal documents", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await app.launchApp(tracker);
+  await openSettings(app, t);
 
   for (const document of ["privacy", "terms"]) {
     await app.pressButton(t(`legal:${document}.title`));

@@ -1,7 +1,4 @@
 import CloudCheck from "lucide-react-native/icons/cloud-check";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import Eye from "lucide-react-native/icons/eye";
-import HeartOff from "lucide-react-native/icons/heart-off";
 import LogOut from "lucide-react-native/icons/log-out";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import TabletSmartphone from "lucide-react-native/icons/tablet-smartphone";
@@ -14,35 +11,25 @@ import { Banner } from "../common/Banner";
 import { ConfirmSheet } from "../common/ConfirmSheet";
 import { useShowToast } from "../common/ToastProvider";
 import { type SheetProps, SheetRow } from "./SettingsRow";
+import { useSignOutWarnings } from "./useSignOutWarnings";
 
 function SignOutSheet({ onClose }: SheetProps): ReactNode {
   const { t } = useTranslation("settings");
   const session = useSession();
-  const unsyncedCount = useSyncState(
-    (state) => state.pendingEditCount + state.rejectedEdits.length,
-  );
-  const intimateDayCount = useSyncState((state) => state.intimateDates.length);
-  const hasUnsentRestriction = useSyncState(
-    ({ link, pendingHiddenDates, pendingRestrictions }) =>
-      link !== null && pendingHiddenDates.length + pendingRestrictions.length > 0,
-  );
+  const warnings = useSignOutWarnings();
 
   return (
     <ConfirmSheet
       title={t("signOut.title")}
       consequences={[{ icon: CloudCheck, text: t("signOut.kept") }]}
       confirmLabel={t("signOut.action")}
-      isDestructive={unsyncedCount + intimateDayCount > 0}
+      isDestructive={warnings.length > 0}
       onConfirm={session.signOut}
       onClose={onClose}
     >
-      {unsyncedCount > 0 && (
-        <Banner icon={CloudOff} message={t("signOut.unsynced", { count: unsyncedCount })} />
-      )}
-      {hasUnsentRestriction && <Banner icon={Eye} message={t("signOut.unsentRestriction")} />}
-      {intimateDayCount > 0 && (
-        <Banner icon={HeartOff} message={t("signOut.intimateDays", { count: intimateDayCount })} />
-      )}
+      {warnings.map(({ icon, message }) => (
+        <Banner key={message} icon={icon} message={message} />
+      ))}
     </ConfirmSheet>
   );
 }

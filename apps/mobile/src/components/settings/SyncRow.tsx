@@ -9,9 +9,13 @@ import { useSyncState } from "../../contexts/SyncContext";
 import { SettingsRow } from "./SettingsRow";
 
 function describeSyncState(t: TFunction<["settings", "common", "sync"]>, state: SyncState): string {
-  if (state.rejectedEdits.length > 0 || state.hasStorageFailure) return t("sync.needsAttention");
-  if (state.pendingEditCount > 0) return t("sync.pending", { count: state.pendingEditCount });
-  return state.connectionStatus === "online" ? t("sync.upToDate") : t("common:offline");
+  const { connectionStatus, rejectedEdits, pendingEditCount } = state;
+  if (rejectedEdits.length > 0 || state.hasStorageFailure || connectionStatus === "serverError") {
+    return t("sync.needsAttention");
+  }
+  if (pendingEditCount > 0) return t("sync.pending", { count: pendingEditCount });
+  if (connectionStatus === "offline") return t("common:offline");
+  return state.hasCompletedPull ? t("sync.upToDate") : t("sync.downloading");
 }
 
 export function SyncRow(): ReactNode {

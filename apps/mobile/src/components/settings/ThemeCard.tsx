@@ -40,7 +40,7 @@ export function ThemeCard(): ReactNode {
       <View
         role="radiogroup"
         aria-label={t("theme.title")}
-        className="-mx-1.5 flex-row flex-wrap gap-y-2"
+        className={`-mx-1.5 flex-row gap-y-2 ${isSingleRow ? "" : "flex-wrap"}`}
       >
         {THEME_NAMES.map((theme) => (
           <Touchable

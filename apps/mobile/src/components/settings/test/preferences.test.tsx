@@ -59,6 +59,15 @@ describe("a tracker's settings", () => {
     expect(screen.getByLabelText("Sync, 1 change waiting")).toBeOnTheScreen();
   });
 
+  it("tell a server error from being offline", async () => {
+    const { phone } = await launchTrackerSettings();
+    phone.interceptRequests("GET /", async () => ({ status: 503, body: null }));
+
+    await phone.resumeApp();
+
+    expect(await screen.findByLabelText("Sync, Needs a look")).toBeOnTheScreen();
+  });
+
   it("apply a language while offline", async () => {
     const { phone } = await launchTrackerSettings();
     phone.isOnline = false;
