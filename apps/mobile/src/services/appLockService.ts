@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 export type AuthenticationResult = "authenticated" | "refused" | "noPasscode";
 
 export type AppLockService = {
-  /** Asks for biometrics, with the phone's passcode as the fallback. Cancelling is `refused`. */
+  /** Asks for biometrics, or else the phone's passcode. A cancelled or failed prompt is `refused`. */
   authenticateUser: (promptMessage: string) => Promise<AuthenticationResult>;
   /** Sets whether the system hides the app's content in the app switcher. */
   setPreviewHidden: (isHidden: boolean) => Promise<void>;
@@ -15,9 +15,13 @@ const MAX_BLUR_INTENSITY = 1;
 
 export const appLockService: AppLockService = {
   async authenticateUser(promptMessage) {
-    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return "noPasscode";
-    const { success } = await authenticateAsync({ promptMessage, requireConfirmation: false });
-    return success ? "authenticated" : "refused";
+    try {
+      if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return "noPasscode";
+      const { success } = await authenticateAsync({ promptMessage, requireConfirmation: false });
+      return success ? "authenticated" : "refused";
+    } catch {
+      return "refused";
+    }
   },
   setPreviewHidden(isHidden) {
     if (Platform.OS === "ios") {

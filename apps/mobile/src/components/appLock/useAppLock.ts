@@ -5,6 +5,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useDeviceSetting } from "../../contexts/SessionContext";
 import { useAppStateListener } from "../../hooks/useAppStateListener";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { ignoreError } from "../../utils/ignoreError";
 
 type AppLock = { isLocked: boolean; requestUnlock: () => void };
 
@@ -43,8 +44,9 @@ export function useAppLock(): AppLock {
 
   useEffect(() => {
     if (!isEnabled) return;
-    void appLock.setPreviewHidden(true);
-    return () => void appLock.setPreviewHidden(false);
+    // Android rejects both calls once its activity is destroyed, when no preview remains to hide.
+    appLock.setPreviewHidden(true).catch(ignoreError);
+    return () => void appLock.setPreviewHidden(false).catch(ignoreError);
   }, [appLock, isEnabled]);
 
   return { isLocked, requestUnlock };

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { launchSignedIn, pressLabel } from "../../../../test/launchApp";
+import { pressLabel } from "../../../../test/launchApp";
+import { launchTracker } from "../../../../test/launchTracker";
 import { createAccounts } from "../../../../test/testApi";
 import { launchSettings } from "../../settings/test/settingsDriver";
 
@@ -13,16 +14,9 @@ function createLockOptions(isAppLockEnabled, authenticationResult) {
   };
 }
 
-async function leaveAndReturn(phone) {
-  await phone.setAppState("background");
-  await phone.setAppState("active");
-}
-
 describe("at launch", () => {
   it("hides the content until the user authenticates", async () => {
-    const { tracker } = await createAccounts("emptyTracker");
-
-    await launchSignedIn(tracker, createLockOptions(true, "refused"));
+    await launchTracker(createLockOptions(true, "refused"));
 
     expect(screen.getByText(LOCKED_TITLE)).toBeVisible();
     expect(screen.queryByText("Hi, Mina")).toBeNull();
@@ -30,8 +24,7 @@ describe("at launch", () => {
   });
 
   it("unlocks on a second attempt", async () => {
-    const { tracker } = await createAccounts("emptyTracker");
-    const phone = await launchSignedIn(tracker, createLockOptions(true, "refused"));
+    const { phone } = await launchTracker(createLockOptions(true, "refused"));
     phone.services.appLock.state.authenticationResult = "authenticated";
 
     await pressLabel("Unlock");
@@ -40,9 +33,7 @@ describe("at launch", () => {
   });
 
   it("opens when the phone's passcode has been removed", async () => {
-    const { tracker } = await createAccounts("emptyTracker");
-
-    await launchSignedIn(tracker, createLockOptions(true, "noPasscode"));
+    await launchTracker(createLockOptions(true, "noPasscode"));
 
     expect(await screen.findByText("Hi, Mina")).toBeVisible();
   });
@@ -105,7 +96,7 @@ describe("while the lock is on", () => {
     const { phone } = await launchAndUnlock();
     await pressLabel("Name, Mina");
 
-    await leaveAndReturn(phone);
+    await phone.resumeApp();
 
     expect(await screen.findByText("Your name")).toBeOnTheScreen();
   });
@@ -113,7 +104,7 @@ describe("while the lock is on", () => {
   it("does not prompt again after a cancelled passcode screen", async () => {
     const { phone, lockState } = await launchAndUnlock();
     lockState.authenticationResult = "refused";
-    await leaveAndReturn(phone);
+    await phone.resumeApp();
     const { promptCount } = lockState;
 
     await answerInBackground(phone, "Unlock", "refused");
@@ -150,10 +141,9 @@ describe("while the lock is on", () => {
 
 describe("while the lock is off", () => {
   it("never prompts", async () => {
-    const { tracker } = await createAccounts("emptyTracker");
-    const phone = await launchSignedIn(tracker);
+    const { phone } = await launchTracker();
 
-    await leaveAndReturn(phone);
+    await phone.resumeApp();
 
     expect(phone.services.appLock.state.promptCount).toBe(0);
   });

@@ -2,7 +2,7 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-lo
 import * as ScreenCapture from "expo-screen-capture";
 import { Platform } from "react-native";
 
-import { appLockService } from "../../../services/appLockService";
+import { appLockService } from "../appLockService";
 
 jest.mock("expo-local-authentication", () => ({
   SecurityLevel: jest.requireActual("expo-local-authentication").SecurityLevel,
@@ -26,6 +26,13 @@ it.each([
   authenticateAsync.mockResolvedValue(promptResult);
 
   expect(await appLockService.authenticateUser("Unlock")).toBe(expectedResult);
+});
+
+it("reports refused when the prompt cannot be shown", async () => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
+  authenticateAsync.mockRejectedValue(new Error("The current activity is no longer available"));
+
+  expect(await appLockService.authenticateUser("Unlock")).toBe("refused");
 });
 
 it("hides the preview through the platform's own mechanism", async () => {
