@@ -11,21 +11,30 @@ test("archive @main", async ({ app, createAccounts, t }) => {
   await app.captureScreen("archive-search");
 });
 
-test("archive states", async ({ app, createAccounts, t }) => {
+test("archive without records", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("emptyTracker");
   await app.launchApp(tracker);
   await app.openTab(t("common:tabs.archive"));
   await app.getText(t("archive:empty.title")).waitFor();
   await app.captureScreen("archive-empty", { isFullHeight: true });
+});
 
+test("archive with a long note", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
   const filler = "A long day at work and a slow walk home by the river. ".repeat(15);
   await putDayLogs(tracker, {
     "2027-03-20": {
+      mood: "drained",
+      symptoms: { constipation: "mild", poorConcentration: "moderate" },
       notes: `${filler}Ibuprofen helped within the hour. ${filler}`,
       gyn: { sawDoctor: true, notes: "Ask how much ibuprofen is safe." },
     },
   });
-  await app.setNetworkStatus("online");
+  await app.launchApp(tracker);
+  await app.openTab(t("common:tabs.archive"));
+  await app.getText(/^A long day/).waitFor();
+  await app.captureScreen("archive-long-day", { isFullHeight: true });
+
   await app.typeText(t("archive:search.label"), "ibuprofen");
   await app.getText("Ibuprofen").waitFor();
   await app.captureScreen("archive-long-note");

@@ -37,16 +37,19 @@ export function listAnniversaryOccurrences(
   return occurrences.sort(compareByDate);
 }
 
-/** Returns each anniversary's next occurrence from `today` on, soonest first. */
+/** Returns each anniversary's next occurrence from `startDate` on, soonest first. */
 export function listUpcomingAnniversaries(
   anniversaries: readonly Anniversary[],
-  today: LocalDate,
+  startDate: LocalDate,
 ): AnniversaryOccurrence[] {
-  const year = getYear(today);
+  const year = getYear(startDate);
   return anniversaries
     .map((anniversary) => {
       const date = getOccurrenceDate(anniversary, year);
-      return { date: date >= today ? date : getOccurrenceDate(anniversary, year + 1), anniversary };
+      return {
+        date: date >= startDate ? date : getOccurrenceDate(anniversary, year + 1),
+        anniversary,
+      };
     })
     .sort(compareByDate);
 }

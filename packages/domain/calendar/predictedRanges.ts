@@ -21,12 +21,15 @@ export function listPredictedPeriods(context: CycleContext): PredictedPeriod[] {
 export function listFertileWindows(context: CycleContext): FertileWindow[] {
   if (context.cycleSettings.isFertileWindowHidden) return [];
   const { cycles, averages } = context.analysis;
+  const loggedWindows = cycles.flatMap(({ fertileWindow }) => fertileWindow ?? []);
+  // While the period is late, a later window would be counted from a start that did not happen.
+  if (getCycleStatus(context).kind === "late") return loggedWindows;
   const predictedWindows = listPredictedPeriods(context)
     .slice(0, -1)
     .map(({ startDate }) =>
       estimateFertileWindow(startDate, addDays(startDate, averages.avgCycle)),
     );
-  return [...cycles.flatMap(({ fertileWindow }) => fertileWindow ?? []), ...predictedWindows];
+  return [...loggedWindows, ...predictedWindows];
 }
 
 /** Returns the window that contains today, or else the next one. */

@@ -19,19 +19,23 @@ function findCutOffset(text: string, offset: number): number {
   return LOW_SURROGATE.test(text.charAt(offset)) ? offset - 1 : offset;
 }
 
+function findSnippetEnd(text: string, snippetStart: number): number {
+  if (text.length - snippetStart <= SNIPPET_LENGTH + MAX_WORD_LENGTH) return text.length;
+  return text.slice(0, findCutOffset(text, snippetStart + SNIPPET_LENGTH)).trimEnd().length;
+}
+
 /** Splits `text` into matching and other parts. A long text is cut to the area of its first match. */
 export function listSnippetParts(text: string, ranges: readonly MatchRange[]): SnippetPart[] {
   const contextStart = (ranges[0]?.start ?? 0) - LEADING_CONTEXT_LENGTH;
   const snippetStart = findCutOffset(text, Math.min(contextStart, text.length - SNIPPET_LENGTH));
-  const isRestShort = text.length - snippetStart <= SNIPPET_LENGTH + MAX_WORD_LENGTH;
-  const snippetEnd = isRestShort ? text.length : findCutOffset(text, snippetStart + SNIPPET_LENGTH);
+  const snippetEnd = findSnippetEnd(text, snippetStart);
 
   const parts: SnippetPart[] = [];
   let offset = snippetStart;
   function addPart(end: number, isMatch: boolean): void {
     const partText = text.slice(offset, Math.min(end, snippetEnd));
-    if (partText !== "")
-      parts.push({ start: offset, text: partText.replace(/\s+/g, " "), isMatch });
+    if (partText === "") return;
+    parts.push({ start: offset, text: partText.replace(/\s+/g, " "), isMatch });
     offset += partText.length;
   }
 

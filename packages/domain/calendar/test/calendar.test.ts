@@ -64,6 +64,12 @@ describe("listCalendarDays", () => {
     expect(listDatesInState(context, "fertile", "ovulation")).toEqual([]);
   });
 
+  it("draws no fertile window after a late period's predicted start", () => {
+    expect(listDatesInState(analyzeFields(ENDED_PERIOD, "2026-04-09"), "ovulation")).toEqual([
+      "2026-03-15",
+    ]);
+  });
+
   it("draws no estimate while paused", () => {
     const pauseRanges = [{ startDate: "2026-03-20", endDate: null }];
     const context = analyzeFields(ENDED_PERIOD, "2026-03-24", { pauseRanges });

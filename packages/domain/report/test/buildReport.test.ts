@@ -12,17 +12,6 @@ const HISTORY = {
 };
 
 describe("buildReport", () => {
-  it("charts a symptom with a pattern before a more frequent one", () => {
-    const acne = { symptoms: { acne: "mild" } };
-    const acneLogs = { "2026-01-10": acne, "2026-01-11": acne, "2026-01-12": acne };
-    const { symptomChart } = buildReport(analyzeFields({ ...HISTORY, ...acneLogs }, "2026-02-20"));
-    expect(symptomChart.rows.map(({ symptomId }) => symptomId)).toEqual([
-      "headache",
-      "acne",
-      "cramps",
-    ]);
-  });
-
   const report = buildReport(analyzeFields(HISTORY, "2026-02-20"));
 
   it("needs two starts", () => {
@@ -74,6 +63,17 @@ describe("buildReport", () => {
         { symptomId: "cramps", countByCycleDay: Array(35).fill(0).with(34, 1), peakCycleDay: 35 },
       ],
     });
+  });
+
+  it("charts a symptom with a pattern before a more frequent one", () => {
+    const acne = { symptoms: { acne: "mild" } };
+    const acneLogs = { "2026-01-10": acne, "2026-01-11": acne, "2026-01-12": acne };
+    const { symptomChart } = buildReport(analyzeFields({ ...HISTORY, ...acneLogs }, "2026-02-20"));
+    expect(symptomChart.rows.map(({ symptomId }) => symptomId)).toEqual([
+      "headache",
+      "acne",
+      "cramps",
+    ]);
   });
 
   it("gives each mood's share of the days with a mood", () => {

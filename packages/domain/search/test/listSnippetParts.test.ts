@@ -16,7 +16,7 @@ it("keeps a short text whole and marks every match", () => {
 it("cuts a long text at word boundaries around the match", () => {
   const text = `${"before ".repeat(100)}ibuprofen ${"after ".repeat(100)}`;
 
-  expect(formatSnippet(text, "ibuprofen")).toMatch(/^…(before ){4}\[ibuprofen\] (after ){8}…$/);
+  expect(formatSnippet(text, "ibuprofen")).toMatch(/^…(before ){4}\[ibuprofen\]( after){8}…$/);
 });
 
 it("shows a match at the very end of a long text", () => {
@@ -26,7 +26,7 @@ it("shows a match at the very end of a long text", () => {
 });
 
 it("shows the beginning of a long text without a match", () => {
-  expect(formatSnippet("word ".repeat(100))).toMatch(/^(word ){18}…$/);
+  expect(formatSnippet("word ".repeat(100))).toMatch(/^word( word){17}…$/);
 });
 
 it("never cuts through a surrogate pair", () => {

@@ -1,6 +1,8 @@
 import {
   type Anniversary,
   type AnniversaryOccurrence,
+  getFirstDate,
+  type LocalMonth,
   listUpcomingAnniversaries,
 } from "@twotide/domain";
 import List from "lucide-react-native/icons/list";
@@ -8,7 +10,6 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useToday } from "../../contexts/ClockContext";
 import { useLocale } from "../../contexts/LocaleContext";
 import { useSyncState } from "../../contexts/SyncContext";
 import { BottomSheet } from "../common/BottomSheet";
@@ -19,17 +20,20 @@ import { AnniversaryRow } from "./AnniversaryRow";
 
 const PREVIEW_COUNT = 3;
 
-type AnniversaryRowsProps = { onAdd: () => void; onEdit: (anniversary: Anniversary) => void };
+type AnniversaryRowsProps = {
+  month: LocalMonth;
+  onAdd: () => void;
+  onEdit: (anniversary: Anniversary) => void;
+};
 
-/** The next anniversaries, a row that lists all of them, and a row that adds one. */
-export function AnniversaryRows({ onAdd, onEdit }: AnniversaryRowsProps): ReactNode {
+/** The first anniversaries from `month` on, a row that lists all of them, and a row that adds one. */
+export function AnniversaryRows({ month, onAdd, onEdit }: AnniversaryRowsProps): ReactNode {
   const { t } = useTranslation("calendar");
   const { formatNumber } = useLocale();
-  const today = useToday();
   const anniversaries = useSyncState((state) => state.anniversaries);
   const occurrences = useMemo(
-    () => listUpcomingAnniversaries(anniversaries, today),
-    [anniversaries, today],
+    () => listUpcomingAnniversaries(anniversaries, getFirstDate(month)),
+    [anniversaries, month],
   );
   const [isListOpen, setIsListOpen] = useState(false);
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { getCyclePosition, MAX_CYCLE_LENGTH, type SearchResult } from "@twotide/domain";
-import { memo, type ReactNode } from "react";
+import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
 import { useLocale } from "../../contexts/LocaleContext";
@@ -26,6 +26,15 @@ function RowCaption({ text }: { text: string | null }): ReactNode {
   );
 }
 
+/** Adds `label` to what the row announces. iOS would flatten a collapsable view and lose it. */
+function LabelledGraphic({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+  return (
+    <View collapsable={false} role="img" aria-label={label}>
+      {children}
+    </View>
+  );
+}
+
 type ArchiveRowProps = SearchResult & { isFirstOfMonth: boolean; isLastOfMonth: boolean };
 
 export const ArchiveRow = memo(function ArchiveRow({
@@ -44,6 +53,11 @@ export const ArchiveRow = memo(function ArchiveRow({
       ? t(position.isPeriodDay ? "periodDay" : "cycleDay", { day: position.cycleDay })
       : null;
 
+  function openDayLog(): void {
+    Keyboard.dismiss();
+    navigation.navigate("DayLog", { date });
+  }
+
   return (
     <>
       {isFirstOfMonth && (
@@ -52,14 +66,10 @@ export const ArchiveRow = memo(function ArchiveRow({
         </View>
       )}
       <CardSegment isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
-        {/* Without a label of its own, the button is announced by the labels and text in it. */}
-        <Touchable
-          className="flex-row gap-3 py-3"
-          onPress={() => navigation.navigate("DayLog", { date })}
-        >
-          <View role="img" aria-label={formatDate(date, "longWithYear")}>
+        <Touchable className="flex-row gap-3 py-3" onPress={openDayLog}>
+          <LabelledGraphic label={formatDate(date, "longWithYear")}>
             <DateBadge date={date} color={position?.isPeriodDay ? "periodText" : "text"} />
-          </View>
+          </LabelledGraphic>
           <View className="flex-1 justify-center gap-2">
             {matches.length === 0 && (
               <View>
@@ -80,9 +90,9 @@ export const ArchiveRow = memo(function ArchiveRow({
             ))}
           </View>
           {mood && matches.length === 0 && (
-            <View role="img" aria-label={t(`moods.${mood}`)} className="pt-0.5">
+            <LabelledGraphic label={t(`moods.${mood}`)}>
               <MoodFace mood={mood} size={36} />
-            </View>
+            </LabelledGraphic>
           )}
         </Touchable>
       </CardSegment>

@@ -36,7 +36,7 @@ function EntryCard({ icon, title, subtitle, onPress }: EntryCardProps): ReactNod
 }
 
 export function EntryCards(): ReactNode {
-  const { t } = useTranslation("archive");
+  const { t } = useTranslation(["archive", "cycle"]);
   const navigation = useNavigation();
   const cycleCount = useCycleAnalysis().cycles.length;
 
@@ -44,9 +44,11 @@ export function EntryCards(): ReactNode {
     <View className="flex-row flex-wrap gap-2 pt-2">
       <EntryCard
         icon={History}
-        title={t("cycleHistory.title")}
+        title={t("cycle:history.title")}
         subtitle={
-          cycleCount > 0 ? t("cycleHistory.count", { count: cycleCount }) : t("cycleHistory.none")
+          cycleCount > 0
+            ? t("cycleHistory.count", { count: cycleCount })
+            : t("cycle:history.emptyTitle")
         }
         onPress={() => navigation.navigate("CycleHistory")}
       />

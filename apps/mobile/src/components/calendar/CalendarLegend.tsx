@@ -1,7 +1,6 @@
 import type { MarkedDay } from "@twotide/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { useSyncState } from "../../contexts/SyncContext";
 import { Legend, LegendItem, Swatch } from "../common/Legend";
@@ -14,37 +13,31 @@ export function CalendarLegend({ days }: { days: MarkedDay[] }): ReactNode {
   const marks = MARKS.filter((mark) => days.some((day) => hasMark(day, mark)));
 
   return (
-    <View className="gap-1.5 pt-2">
-      <Legend>
-        <LegendItem label={t("legend.period")}>
-          <Swatch className="bg-period" />
-        </LegendItem>
-        <LegendItem label={t("legend.predicted")}>
-          <Swatch className="border border-onPredicted border-dashed bg-predicted" />
-        </LegendItem>
-        {!isFertileWindowHidden && (
-          <>
-            <LegendItem label={t("legend.fertile")}>
-              <Swatch className="bg-fertile" />
-            </LegendItem>
-            <LegendItem label={t("legend.ovulation")}>
-              <Swatch className="border-[3px] border-fertile" />
-            </LegendItem>
-          </>
-        )}
-        <LegendItem label={t("common:today")}>
-          <Swatch className="bg-today" />
-        </LegendItem>
-      </Legend>
-      {marks.length > 0 && (
-        <Legend>
-          {marks.map((mark) => (
-            <LegendItem key={mark} label={t(`marks.${mark}`)}>
-              <DayMark mark={mark} />
-            </LegendItem>
-          ))}
-        </Legend>
+    <Legend>
+      <LegendItem label={t("legend.period")}>
+        <Swatch className="bg-period" />
+      </LegendItem>
+      <LegendItem label={t("legend.predicted")}>
+        <Swatch className="border border-onPredicted border-dashed bg-predicted" />
+      </LegendItem>
+      {!isFertileWindowHidden && (
+        <>
+          <LegendItem label={t("legend.fertile")}>
+            <Swatch className="bg-fertile" />
+          </LegendItem>
+          <LegendItem label={t("legend.ovulation")}>
+            <Swatch className="border-[3px] border-fertile" />
+          </LegendItem>
+        </>
       )}
-    </View>
+      <LegendItem label={t("common:today")}>
+        <Swatch className="bg-today" />
+      </LegendItem>
+      {marks.map((mark) => (
+        <LegendItem key={mark} label={t(`marks.${mark}`)}>
+          <DayMark mark={mark} />
+        </LegendItem>
+      ))}
+    </Legend>
   );
 }

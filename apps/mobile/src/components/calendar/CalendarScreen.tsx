@@ -41,6 +41,7 @@ export function CalendarScreen(): ReactNode {
       <SectionLabel>{t("anniversary.listTitle")}</SectionLabel>
       <RowGroup>
         <AnniversaryRows
+          month={monthNavigation.month}
           onAdd={() => calendar.addAnniversary(calendar.visibleDate)}
           onEdit={calendar.editAnniversary}
         />

@@ -42,7 +42,7 @@ export function DayCell({ day, isInMonth, onPress, onLongPress }: DayCellProps):
         <Touchable
           aria-label={labelParts.filter(Boolean).join(", ")}
           accessibilityActions={[{ name: "addAnniversary", label: t("anniversary.add") }]}
-          className="items-center pb-1"
+          className="items-center pb-2"
           onPress={onPress}
           onAccessibilityAction={onLongPress}
         >

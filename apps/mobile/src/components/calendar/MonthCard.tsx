@@ -9,9 +9,9 @@ import type { ReactNode } from "react";
 
 import { Card } from "../common/Card";
 import { MonthGrid, WeekdayHeader } from "../common/MonthGrid";
+import { type Band, BandConnector } from "./BandConnector";
 import { CalendarLegend } from "./CalendarLegend";
 import { DayCell } from "./DayCell";
-import { type Band, BandConnector } from "./DayDisc";
 import { MonthSwiper } from "./MonthSwiper";
 import { useMonthDays } from "./useMonthDays";
 import type { MonthNavigation } from "./useMonthNavigation";

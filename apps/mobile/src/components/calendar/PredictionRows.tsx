@@ -1,58 +1,29 @@
-import { useNavigation } from "@react-navigation/native";
 import { findUpcomingFertileWindow, getCycleStatus } from "@twotide/domain";
-import CloudDownload from "lucide-react-native/icons/cloud-download";
 import Droplet from "lucide-react-native/icons/droplet";
-import Pause from "lucide-react-native/icons/pause";
 import Sprout from "lucide-react-native/icons/sprout";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
-import { useSyncState } from "../../contexts/SyncContext";
 import { useCycleContext } from "../../hooks/useCycleContext";
 import { IconTile } from "../common/IconTile";
 import { ListRow } from "../common/ListRow";
 import { PredictionSheet } from "../period/PredictionSheet";
+import { NoPredictionRow } from "./NoPredictionRow";
 
 /** The next period and fertile window, or one row that says why there is no prediction. */
 export function PredictionRows(): ReactNode {
   const { t } = useTranslation(["calendar", "records"]);
   const { formatDate, formatDateRange } = useLocale();
-  const navigation = useNavigation();
   const cycleContext = useCycleContext();
-  const hasCompletedPull = useSyncState((state) => state.hasCompletedPull);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { today } = cycleContext;
   const status = getCycleStatus(cycleContext);
 
-  if (!("prediction" in status)) {
-    if (!hasCompletedPull) {
-      return (
-        <ListRow
-          isProminent
-          leading={<IconTile icon={CloudDownload} tone="muted" />}
-          title={t("upcoming.loading")}
-        />
-      );
-    }
-    const isPaused = status.kind === "paused";
-    return (
-      <ListRow
-        isProminent
-        leading={<IconTile icon={isPaused ? Pause : Droplet} tone="periodSoft" />}
-        title={t(`upcoming.${status.kind}.title`)}
-        subtitle={t(`upcoming.${status.kind}.description`)}
-        onPress={() => {
-          if (isPaused) navigation.navigate("CycleSettings");
-          else navigation.navigate("EditPeriods", { initialDate: today });
-        }}
-      />
-    );
-  }
+  if (!("prediction" in status)) return <NoPredictionRow reason={status.kind} />;
 
   const { nextStart, earliestStart, latestStart } = status.prediction;
-  // While the period is late, the next window would be counted from a start that did not happen.
-  const fertileWindow = status.kind === "late" ? null : findUpcomingFertileWindow(cycleContext);
+  const fertileWindow = findUpcomingFertileWindow(cycleContext);
   const periodRow = (
     <ListRow
       key="period"

@@ -14,29 +14,33 @@ type CycleRowProps = { entry: CycleHistoryEntry; maxLength: number; onPress: () 
 export function CycleRow({ entry, maxLength, onPress }: CycleRowProps): ReactNode {
   const { t } = useTranslation("cycle");
   const { datesLabel, lengthLabel } = useCycleLabels(entry);
+  const periodLabel = t("history.periodLength", { count: entry.cycle.periodLength });
   const labelParts = [
     datesLabel,
     lengthLabel,
-    t("history.periodLength", { count: entry.cycle.periodLength }),
+    periodLabel,
     !entry.isCounted && t("history.notCounted"),
   ];
 
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(", ")}
-      className="gap-2 pt-3.5 pb-4"
+      className="gap-2 py-3.5"
       onPress={onPress}
     >
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text weight="semibold" className="max-w-full grow">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Text weight="semibold" className="max-w-full">
           {datesLabel}
         </Text>
-        {!entry.isCounted && <Tag label={t("history.notCounted")} />}
-        <Text variant="secondary" color="textMuted">
-          {lengthLabel}
-        </Text>
+        <Text weight="semibold">{lengthLabel}</Text>
       </View>
       <CycleTimeline entry={entry} maxLength={maxLength} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text variant="secondary" color="textMuted" className="max-w-full">
+          {periodLabel}
+        </Text>
+        {!entry.isCounted && <Tag label={t("history.notCounted")} />}
+      </View>
     </Touchable>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 
 import { useToday } from "../../contexts/ClockContext";
 import { useLocale } from "../../contexts/LocaleContext";
-import { BandConnector, DayDisc } from "../calendar/DayDisc";
+import { BandConnector } from "../calendar/BandConnector";
+import { DayDisc } from "../calendar/DayDisc";
 import { MonthSwiper } from "../calendar/MonthSwiper";
 import type { MonthNavigation } from "../calendar/useMonthNavigation";
 import { Card } from "../common/Card";

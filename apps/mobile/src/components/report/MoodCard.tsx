@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useLocale } from "../../contexts/LocaleContext";
 import { MoodFace } from "../common/MoodFace";
 import { Text } from "../common/Text";
+import { ChartRowLabel } from "./ChartRowLabel";
 import { ReportCard } from "./ReportCard";
 
 function MoodRow({ mood, dayCount, percentage }: MoodShare): ReactNode {
@@ -22,14 +23,7 @@ function MoodRow({ mood, dayCount, percentage }: MoodShare): ReactNode {
     >
       <MoodFace mood={mood} size={32} />
       <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="secondary" weight="semibold" className="max-w-full">
-            {name}
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            {share}
-          </Text>
-        </View>
+        <ChartRowLabel name={name} value={share} />
         <View className="h-2 rounded-full bg-surfaceMuted">
           <View
             className="h-2 min-w-2 rounded-full bg-accent"

@@ -11,7 +11,7 @@ import { SymptomRow } from "./SymptomRow";
 
 const COLLAPSED_ROW_COUNT = 4;
 const TICK_DAYS = [1, 7, 14, 21, 28, 35, 42, 49, 56];
-const MIN_TICK_DISTANCE = 4;
+const MIN_TICK_DISTANCE = 5;
 
 function CycleDayAxis({ dayCount }: { dayCount: number }): ReactNode {
   const tickDays = [...TICK_DAYS.filter((day) => day <= dayCount - MIN_TICK_DISTANCE), dayCount];

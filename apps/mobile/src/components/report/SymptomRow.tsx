@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Text } from "../common/Text";
+import { ChartRowLabel } from "./ChartRowLabel";
 
 const MIN_OPACITY = 0.2;
 
@@ -38,14 +38,7 @@ export function SymptomRow({ frequency, maxCount }: SymptomRowProps): ReactNode 
       aria-label={[name, summary, ...dayLabels].join(", ")}
       className="gap-1"
     >
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="secondary" weight="semibold" className="max-w-full">
-          {name}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {summary}
-        </Text>
-      </View>
+      <ChartRowLabel name={name} value={summary} />
       <View className="h-[18px] flex-row gap-0.5">
         {cells.map(({ day, count }) => (
           <FrequencyCell key={day} ratio={count / maxCount} />

@@ -8,7 +8,7 @@ import {
   fireGesture,
   getDay,
   getDayState,
-  launchTracker,
+  launchOnTab,
   pressDay,
 } from "../../calendar/test/calendarHelpers";
 
@@ -39,7 +39,7 @@ function waitForServerAnniversaries(tracker, expectedAnniversaries) {
 
 describe("adding", () => {
   it("adds an anniversary on a long-pressed day", async () => {
-    await launchTracker("Calendar");
+    await launchOnTab("Calendar");
 
     await fireGesture("longPress-2027-03-10");
     await saveWithName("First date");
@@ -48,7 +48,7 @@ describe("adding", () => {
   });
 
   it("adds an anniversary through a day's accessibility action", async () => {
-    await launchTracker("Calendar");
+    await launchOnTab("Calendar");
 
     await fireEventAsync(getDay("March 10"), "accessibilityAction", {
       nativeEvent: { actionName: "addAnniversary" },
@@ -59,7 +59,7 @@ describe("adding", () => {
   });
 
   it("adds an anniversary on a tapped future day", async () => {
-    await launchTracker("Calendar");
+    await launchOnTab("Calendar");
 
     await pressDay("March 30");
     await pressLabel("Add an anniversary");
@@ -69,7 +69,7 @@ describe("adding", () => {
   });
 
   it("adds an anniversary on a date chosen in the form", async () => {
-    await launchTracker("Calendar");
+    await launchOnTab("Calendar");
 
     await pressLabel(/^Add an anniversary/);
     await pressLabel("March 24, Every year");
@@ -80,7 +80,7 @@ describe("adding", () => {
   });
 
   it("sends an anniversary added offline after reconnecting", async () => {
-    const { phone, tracker } = await launchTracker("Calendar");
+    const { phone, tracker } = await launchOnTab("Calendar");
     phone.isOnline = false;
     await fireGesture("longPress-2027-03-10");
     await saveWithName("First date");
@@ -91,7 +91,7 @@ describe("adding", () => {
   });
 
   it("refuses a blank name", async () => {
-    await launchTracker("Calendar");
+    await launchOnTab("Calendar");
 
     await fireGesture("longPress-2027-03-10");
     await saveWithName("  ");
@@ -100,7 +100,7 @@ describe("adding", () => {
   });
 
   it("states the limit before anything is typed", async () => {
-    await launchTracker("Calendar", { anniversaries: createAnniversaries(MAX_ANNIVERSARY_COUNT) });
+    await launchOnTab("Calendar", { anniversaries: createAnniversaries(MAX_ANNIVERSARY_COUNT) });
 
     await pressLabel(/^Add an anniversary/);
 
@@ -109,9 +109,26 @@ describe("adding", () => {
   });
 });
 
-describe("editing", () => {
+describe("listing", () => {
+  it("names an anniversary of the visible month that has already passed", async () => {
+    const anniversaries = [{ ...TRIP, day: 10 }, ...createAnniversaries(3)];
+
+    await launchOnTab("Calendar", { anniversaries });
+
+    expect(screen.getByLabelText("Trip, Every year, Mar 10")).toBeOnTheScreen();
+  });
+
+  it("starts the list at the visible month", async () => {
+    const anniversaries = [{ ...TRIP, month: 2 }, ...createAnniversaries(3)];
+    await launchOnTab("Calendar", { anniversaries });
+
+    await pressLabel("Previous month");
+
+    expect(screen.getByLabelText("Trip, Every year, Feb 27")).toBeOnTheScreen();
+  });
+
   it("repeats an anniversary in the next year", async () => {
-    await launchTracker("Calendar", { anniversaries: [TRIP] });
+    await launchOnTab("Calendar", { anniversaries: [TRIP] });
 
     await pressLabel("March 2027, choose a month");
     await pressLabel("Next year");
@@ -119,9 +136,11 @@ describe("editing", () => {
 
     expect(getDayState("March 27")).toBe("Anniversary, Trip");
   });
+});
 
+describe("editing", () => {
   it("renames an anniversary that only the full list shows", async () => {
-    await launchTracker("Calendar", { anniversaries: createAnniversaries(5) });
+    await launchOnTab("Calendar", { anniversaries: createAnniversaries(5) });
 
     await pressLabel("All anniversaries, 5");
     await pressLabel(/^Event 5/);
@@ -132,7 +151,7 @@ describe("editing", () => {
   });
 
   it("keeps February 29 when it is renamed in a common year", async () => {
-    const { tracker } = await launchTracker("Calendar", {
+    const { tracker } = await launchOnTab("Calendar", {
       anniversaries: [{ ...TRIP, month: 2, day: 29 }],
       now: "2027-02-10T12:00:00.000Z",
     });
@@ -144,7 +163,7 @@ describe("editing", () => {
   });
 
   it("deletes an anniversary offline", async () => {
-    const { phone } = await launchTracker("Calendar", { anniversaries: [TRIP] });
+    const { phone } = await launchOnTab("Calendar", { anniversaries: [TRIP] });
     phone.isOnline = false;
 
     await pressLabel(TRIP_LABEL);
@@ -154,7 +173,7 @@ describe("editing", () => {
   });
 
   it("restores a deleted anniversary with Undo", async () => {
-    await launchTracker("Calendar", { anniversaries: [TRIP] });
+    await launchOnTab("Calendar", { anniversaries: [TRIP] });
     await pressLabel(TRIP_LABEL);
     await pressLabel("Delete anniversary");
 
@@ -164,7 +183,7 @@ describe("editing", () => {
   });
 
   it("keeps typed text when the back button's question is declined", async () => {
-    const { phone } = await launchTracker("Calendar", { anniversaries: [TRIP] });
+    const { phone } = await launchOnTab("Calendar", { anniversaries: [TRIP] });
     await pressLabel(TRIP_LABEL);
     await typeText("Name", "Trip to Jeju");
 
@@ -176,7 +195,7 @@ describe("editing", () => {
   });
 
   it("drops typed text after Discard", async () => {
-    await launchTracker("Calendar", { anniversaries: [TRIP] });
+    await launchOnTab("Calendar", { anniversaries: [TRIP] });
     await pressLabel(TRIP_LABEL);
     await typeText("Name", "Trip to Jeju");
 

@@ -2,14 +2,9 @@ import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { listDates } from "@twotide/domain";
 import { FlatList } from "react-native";
 
-import {
-  launchSignedIn,
-  openTab,
-  pressControl,
-  pressLabel,
-  typeText,
-} from "../../../../test/launchApp";
-import { createAccounts, putDayLogs, TODAY } from "../../../../test/testApi";
+import { pressControl, pressLabel, typeText } from "../../../../test/launchApp";
+import { TODAY } from "../../../../test/testApi";
+import { launchOnTab } from "../../calendar/test/calendarHelpers";
 
 const HEADACHE_LOGS = {
   "2027-02-10": { symptoms: { headache: "severe" } },
@@ -17,12 +12,8 @@ const HEADACHE_LOGS = {
   "2027-03-02": { notes: "Long walk cleared my head" },
 };
 
-async function openArchive(changedFieldsByDate) {
-  const { tracker } = await createAccounts("emptyTracker");
-  if (changedFieldsByDate) await putDayLogs(tracker, changedFieldsByDate);
-  const phone = await launchSignedIn(tracker);
-  await openTab("Archive");
-  return phone;
+function launchArchive(dayLogs) {
+  return launchOnTab("Archive", { dayLogs });
 }
 
 function searchLog(query) {
@@ -36,7 +27,7 @@ function createDailyNotes(startDate) {
 }
 
 it("lists every logged day by month, newest first, before a query", async () => {
-  await openArchive(HEADACHE_LOGS);
+  await launchArchive(HEADACHE_LOGS);
 
   const texts = screen.getAllByText(/^(\w+ 2027|Long walk.*|Good|Headache)$/);
 
@@ -56,7 +47,7 @@ it.each([
   ["nauseas", "Náuseas"],
 ])("finds only the matching note for %s, offline", async (query, expectedNote) => {
   const notes = ["今日は頭痛がひどい", "今天头痛", "심한두통", "Náuseas"];
-  const phone = await openArchive(
+  const { phone } = await launchArchive(
     Object.fromEntries(notes.map((note, index) => [`2027-03-1${index}`, { notes: note }])),
   );
   phone.isOnline = false;
@@ -67,10 +58,7 @@ it.each([
 });
 
 it("finds a symptom by its name in the user's language", async () => {
-  const { tracker } = await createAccounts("emptyTracker", { language: "ko" });
-  await putDayLogs(tracker, HEADACHE_LOGS);
-  await launchSignedIn(tracker, { languageTags: ["ko-KR"] });
-  await openTab("기록");
+  await launchOnTab("기록", { dayLogs: HEADACHE_LOGS, language: "ko", languageTags: ["ko-KR"] });
 
   await typeText("기록 검색", "두통");
 
@@ -78,7 +66,7 @@ it("finds a symptom by its name in the user's language", async () => {
 });
 
 it("shows the part of a long note that matches", async () => {
-  await openArchive({ "2027-03-01": { notes: `${"word ".repeat(200)}ibuprofen helped` } });
+  await launchArchive({ "2027-03-01": { notes: `${"word ".repeat(200)}ibuprofen helped` } });
 
   await searchLog("ibuprofen");
 
@@ -86,7 +74,7 @@ it("shows the part of a long note that matches", async () => {
 });
 
 it("limits the results to the chosen filter", async () => {
-  await openArchive(HEADACHE_LOGS);
+  await launchArchive(HEADACHE_LOGS);
   await searchLog("head");
 
   await pressControl("radio", "Symptoms");
@@ -96,7 +84,7 @@ it("limits the results to the chosen filter", async () => {
 });
 
 it("offers to search everything when a filter hides all matches", async () => {
-  await openArchive(HEADACHE_LOGS);
+  await launchArchive(HEADACHE_LOGS);
   await searchLog("walk");
   await pressControl("radio", "Cravings");
 
@@ -106,7 +94,7 @@ it("offers to search everything when a filter hides all matches", async () => {
 });
 
 it("returns from a search without results to the whole log on the back button", async () => {
-  const phone = await openArchive(HEADACHE_LOGS);
+  const { phone } = await launchArchive(HEADACHE_LOGS);
   await searchLog("zzz");
   await screen.findByText("Nothing found");
 
@@ -116,7 +104,7 @@ it("returns from a search without results to the whole log on the back button", 
 });
 
 it("opens a result in Day Log", async () => {
-  await openArchive(HEADACHE_LOGS);
+  await launchArchive(HEADACHE_LOGS);
   await searchLog("walk");
 
   await fireEventAsync.press(screen.getByText("walk"));
@@ -125,7 +113,7 @@ it("opens a result in Day Log", async () => {
 });
 
 it("loads older days at the end of the list", async () => {
-  await openArchive(createDailyNotes("2026-09-01"));
+  await launchArchive(createDailyNotes("2026-09-01"));
   const list = screen.UNSAFE_getByType(FlatList);
   expect(list.props.data).toHaveLength(30);
 
@@ -135,7 +123,7 @@ it("loads older days at the end of the list", async () => {
 });
 
 it("finds a day beyond the loaded part of the list", async () => {
-  await openArchive(createDailyNotes("2026-09-01"));
+  await launchArchive(createDailyNotes("2026-09-01"));
 
   await searchLog("2026-09-01");
 
@@ -143,7 +131,7 @@ it("finds a day beyond the loaded part of the list", async () => {
 });
 
 it("leads from an empty archive to today's log", async () => {
-  await openArchive();
+  await launchArchive();
 
   await pressLabel("Log today");
 

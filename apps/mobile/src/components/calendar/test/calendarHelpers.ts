@@ -2,12 +2,11 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { addDays } from "@twotide/domain";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { launchSignedIn, openTab } from "../../../../test/launchApp";
-import { createAccounts, devClient, NOW, putDayLogs } from "../../../../test/testApi";
+import { openTab } from "../../../../test/launchApp";
+import { launchTracker } from "../../../../test/launchTracker";
+import { END, START } from "../../../../test/testApi";
 
-export const START = { periodFlag: "start" };
-export const ONGOING = { periodFlag: "ongoing" };
-export const MARCH_PERIOD = { "2027-03-01": START, "2027-03-05": { periodFlag: "end" } };
+export const MARCH_PERIOD = { "2027-03-01": START, "2027-03-05": END };
 
 /** Returns the starts of cycles with these lengths, oldest first. The current one starts on March 1. */
 export function createStarts(cycleLengths) {
@@ -18,19 +17,14 @@ export function createStarts(cycleLengths) {
   return Object.fromEntries(startDates.map((date) => [date, START]));
 }
 
-/** Launches a tracker with these records on the server, and opens `tabName`. */
-export async function launchTracker(
-  tabName,
-  { logs, cycleSettings, anniversaries = [], language = "en", now = NOW, ...phoneOptions } = {},
-) {
-  await devClient.setClock(now);
-  const { tracker } = await createAccounts("emptyTracker", { language });
-  if (logs) await putDayLogs(tracker, logs);
-  if (cycleSettings) await tracker.api.putCycleSettings(cycleSettings);
-  for (const anniversary of anniversaries) await tracker.api.putAnniversary(anniversary);
-  const phone = await launchSignedIn(tracker, { now, ...phoneOptions });
+export async function launchOnTab(tabName, options) {
+  const launch = await launchTracker(options);
   await openTab(tabName);
-  return { tracker, phone };
+  return launch;
+}
+
+export function getVisibleMonth() {
+  return screen.getByLabelText(/choose a month$/).props.accessibilityLabel.split(",")[0];
 }
 
 /** `monthAndDay` is like "March 24". */

@@ -2,11 +2,13 @@ import { screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 
 import { pressLabel } from "../../../../test/launchApp";
-import { fireGesture, getDayState, launchTracker, pressDay } from "./calendarHelpers";
-
-function getVisibleMonth() {
-  return screen.getByLabelText(/choose a month$/).props.accessibilityLabel.split(",")[0];
-}
+import {
+  fireGesture,
+  getDayState,
+  getVisibleMonth,
+  launchOnTab,
+  pressDay,
+} from "./calendarHelpers";
 
 it.each([
   { translationX: -120, expectedMonth: "April 2027" },
@@ -15,7 +17,7 @@ it.each([
 ])(
   "shows $expectedMonth after a drag of $translationX points",
   async ({ translationX, expectedMonth }) => {
-    await launchTracker("Calendar");
+    await launchOnTab("Calendar");
 
     await fireGesture("monthSwipe", [{ state: State.END, translationX, velocityX: 0 }]);
 
@@ -23,8 +25,24 @@ it.each([
   },
 );
 
+it("shows the next month after a short, fast flick", async () => {
+  await launchOnTab("Calendar");
+
+  await fireGesture("monthSwipe", [{ state: State.END, translationX: -30, velocityX: -800 }]);
+
+  expect(getVisibleMonth()).toBe("April 2027");
+});
+
+it("keeps the month when the system cancels a drag", async () => {
+  await launchOnTab("Calendar");
+
+  await fireGesture("monthSwipe", [{ state: State.CANCELLED, translationX: -120 }]);
+
+  expect(getVisibleMonth()).toBe("March 2027");
+});
+
 it("jumps to a month of another year", async () => {
-  await launchTracker("Calendar");
+  await launchOnTab("Calendar");
 
   await pressLabel("March 2027, choose a month");
   await pressLabel("Previous year");
@@ -34,7 +52,7 @@ it("jumps to a month of another year", async () => {
 });
 
 it("returns to today's month", async () => {
-  await launchTracker("Calendar");
+  await launchOnTab("Calendar");
   await pressLabel("Next month");
 
   await pressLabel("Back to today");
@@ -43,7 +61,7 @@ it("returns to today's month", async () => {
 });
 
 it("rolls over to the new month on resume", async () => {
-  const { phone } = await launchTracker("Calendar", { now: "2027-03-31T23:59:00.000Z" });
+  const { phone } = await launchOnTab("Calendar", { now: "2027-03-31T23:59:00.000Z" });
 
   phone.now = "2027-04-01T00:01:00.000Z";
   await phone.setAppState("active");
@@ -53,7 +71,7 @@ it("rolls over to the new month on resume", async () => {
 });
 
 it("opens the Day Log of a tapped day", async () => {
-  await launchTracker("Calendar");
+  await launchOnTab("Calendar");
 
   await pressDay("March 9");
   await pressLabel("Anxious");
@@ -63,7 +81,7 @@ it("opens the Day Log of a tapped day", async () => {
 });
 
 it("says that a future day cannot be logged yet", async () => {
-  await launchTracker("Calendar");
+  await launchOnTab("Calendar");
 
   await pressDay("March 25");
 
@@ -88,7 +106,7 @@ it.each([
 ])(
   "puts 2026-02-01 in column $column in $languageTag",
   async ({ languageTag, firstWeekday, label, column, headers }) => {
-    await launchTracker(/^Calendar/, {
+    await launchOnTab(/^Calendar/, {
       now: "2026-02-10T12:00:00.000Z",
       language: languageTag.slice(0, 2),
       languageTags: [languageTag],

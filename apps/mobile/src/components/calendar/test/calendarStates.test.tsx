@@ -1,18 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { openTab, pressButton, pressControl, pressLabel } from "../../../../test/launchApp";
-import {
-  getDayState,
-  launchTracker,
-  MARCH_PERIOD,
-  ONGOING,
-  pressDay,
-  START,
-} from "./calendarHelpers";
+import { ONGOING, START } from "../../../../test/testApi";
+import { getDayState, launchOnTab, MARCH_PERIOD, pressDay } from "./calendarHelpers";
 
 describe("day states", () => {
   it("speaks the state of each day", async () => {
-    await launchTracker("Calendar", { logs: MARCH_PERIOD });
+    await launchOnTab("Calendar", { dayLogs: MARCH_PERIOD });
 
     expect(
       ["March 3", "March 7", "March 10", "March 15", "March 24", "March 29"].map(getDayState),
@@ -27,13 +21,13 @@ describe("day states", () => {
   });
 
   it("marks a day as logged when it holds more than a period mark", async () => {
-    await launchTracker("Calendar", { logs: { ...MARCH_PERIOD, "2027-03-02": { mood: "down" } } });
+    await launchOnTab("Calendar", { dayLogs: { ...MARCH_PERIOD, "2027-03-02": { mood: "down" } } });
 
     expect(["March 1", "March 2"].map(getDayState)).toEqual(["Period", "Period, Logged"]);
   });
 
   it("draws a start at 21:30 in Toronto on its local date", async () => {
-    await launchTracker("Today", { now: "2026-04-29T01:30:00.000Z", timeZone: "America/Toronto" });
+    await launchOnTab("Today", { now: "2026-04-29T01:30:00.000Z", timeZone: "America/Toronto" });
     await pressButton(/^Start/);
 
     await openTab("Calendar");
@@ -43,8 +37,8 @@ describe("day states", () => {
   });
 
   it("keeps a log's date after a flight from Seoul to Los Angeles", async () => {
-    const logs = { "2027-03-23": { mood: "good" } };
-    const { phone } = await launchTracker("Calendar", { logs, timeZone: "Asia/Seoul" });
+    const dayLogs = { "2027-03-23": { mood: "good" } };
+    const { phone } = await launchOnTab("Calendar", { dayLogs, timeZone: "Asia/Seoul" });
 
     phone.timeZone = "America/Los_Angeles";
     await phone.setAppState("active");
@@ -53,25 +47,25 @@ describe("day states", () => {
   });
 
   it("draws the unmarked days between two marks as period days", async () => {
-    const logs = { "2026-10-13": START, "2026-10-14": ONGOING, "2026-10-17": ONGOING };
+    const dayLogs = { "2026-10-13": START, "2026-10-14": ONGOING, "2026-10-17": ONGOING };
 
-    await launchTracker("Calendar", { logs, now: "2026-10-30T12:00:00.000Z" });
+    await launchOnTab("Calendar", { dayLogs, now: "2026-10-30T12:00:00.000Z" });
 
     expect(screen.getAllByLabelText(/October \d+, Period$/)).toHaveLength(5);
   });
 
   it("does not draw a missed prediction as period days", async () => {
-    const logs = { "2026-04-12": START, "2026-05-12": START };
+    const dayLogs = { "2026-04-12": START, "2026-05-12": START };
 
-    await launchTracker("Calendar", { logs, now: "2026-05-20T12:00:00.000Z" });
+    await launchOnTab("Calendar", { dayLogs, now: "2026-05-20T12:00:00.000Z" });
 
     expect(["May 10", "May 11", "May 12"].map(getDayState)).toEqual(["", "", "Period"]);
     expect(screen.getByLabelText(/^Next period, .*, Jun 11$/)).toBeOnTheScreen();
   });
 
   it("draws ovulation on the day after a positive test", async () => {
-    await launchTracker("Calendar", {
-      logs: { ...MARCH_PERIOD, "2027-03-12": { ovulationTest: "positive" } },
+    await launchOnTab("Calendar", {
+      dayLogs: { ...MARCH_PERIOD, "2027-03-12": { ovulationTest: "positive" } },
     });
 
     expect(getDayState("March 13")).toBe("Estimated ovulation");
@@ -80,7 +74,7 @@ describe("day states", () => {
 
 describe("coming up", () => {
   it("opens the prediction details from the next period", async () => {
-    await launchTracker("Calendar", { logs: MARCH_PERIOD });
+    await launchOnTab("Calendar", { dayLogs: MARCH_PERIOD });
 
     await pressLabel("Next period, Most likely Mar 24 – Apr 3, Mar 29");
 
@@ -88,29 +82,27 @@ describe("coming up", () => {
   });
 
   it("gives the last day of a fertile window that has begun", async () => {
-    await launchTracker("Calendar", { logs: { "2027-03-12": START } });
+    await launchOnTab("Calendar", { dayLogs: { "2027-03-12": START } });
 
     expect(screen.getByText("Until Mar 27")).toBeOnTheScreen();
   });
 
   it("keeps the date of a late period", async () => {
-    await launchTracker("Calendar", { logs: { "2027-02-21": START } });
+    await launchOnTab("Calendar", { dayLogs: { "2027-02-21": START } });
 
-    expect(
-      screen.getByLabelText("Next period, 3 days later than expected, Mar 21"),
-    ).toBeOnTheScreen();
+    expect(screen.getByLabelText("Next period, Expected 3 days ago, Mar 21")).toBeOnTheScreen();
   });
 
   it("predicts nothing when a positive ovulation test is the only record", async () => {
-    await launchTracker("Calendar", { logs: { "2027-03-20": { ovulationTest: "positive" } } });
+    await launchOnTab("Calendar", { dayLogs: { "2027-03-20": { ovulationTest: "positive" } } });
 
     expect(screen.getByText("No prediction yet")).toBeOnTheScreen();
     expect(["March 20", "March 21"].map(getDayState)).toEqual(["Logged", ""]);
   });
 
   it("asks for unlogged periods six months after the last start", async () => {
-    await launchTracker("Calendar", {
-      logs: { "2026-02-01": START },
+    await launchOnTab("Calendar", {
+      dayLogs: { "2026-02-01": START },
       now: "2026-07-30T12:00:00.000Z",
     });
 
@@ -121,7 +113,7 @@ describe("coming up", () => {
 
 describe("hearts", () => {
   async function launchWithIntimateDay() {
-    const launch = await launchTracker("Calendar", { deviceSettings: { areHeartsShown: true } });
+    const launch = await launchOnTab("Calendar", { deviceSettings: { areHeartsShown: true } });
     await pressDay("March 13");
     await pressControl("switch", "Intimate day");
     await pressLabel("Back");
@@ -129,7 +121,7 @@ describe("hearts", () => {
   }
 
   it("offers no intimate day by default", async () => {
-    await launchTracker("Calendar");
+    await launchOnTab("Calendar");
 
     await pressDay("March 13");
 

@@ -1,12 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { openTab, pressButton, pressLabel, restartApp } from "../../../../test/launchApp";
-import { createStarts, getDay, launchTracker, START } from "../../calendar/test/calendarHelpers";
+import { START } from "../../../../test/testApi";
+import { createStarts, getDay, launchOnTab } from "../../calendar/test/calendarHelpers";
 
 const QUESTION = "Did you miss logging a period?";
 
 async function launchHistory(options) {
-  const launch = await launchTracker("Archive", options);
+  const launch = await launchOnTab("Archive", options);
   await pressLabel(/^Cycle history/);
   return launch;
 }
@@ -19,7 +20,7 @@ function listCycleLabels() {
 
 describe("cycle history", () => {
   it("lists cycles latest first, and counts only lengths of 15 to 60", async () => {
-    await launchHistory({ logs: createStarts([14, 15, 60, 61]) });
+    await launchHistory({ dayLogs: createStarts([14, 15, 60, 61]) });
 
     expect(listCycleLabels()).toEqual([
       "Since Mar 1, Day 24",
@@ -31,8 +32,8 @@ describe("cycle history", () => {
   });
 
   it("lists two cycles after Ongoing four weeks past an unended start", async () => {
-    await launchTracker("Today", {
-      logs: { "2026-03-01": START },
+    await launchOnTab("Today", {
+      dayLogs: { "2026-03-01": START },
       now: "2026-03-29T12:00:00.000Z",
     });
     await pressButton(/^Ongoing/);
@@ -44,7 +45,7 @@ describe("cycle history", () => {
   });
 
   it("renders only the first rows of ten years of cycles", async () => {
-    await launchHistory({ logs: createStarts(Array(130).fill(28)) });
+    await launchHistory({ dayLogs: createStarts(Array(130).fill(28)) });
 
     expect(listCycleLabels().length).toBeLessThan(30);
   });
@@ -58,7 +59,7 @@ describe("cycle history", () => {
   });
 
   it("stores an excluded cycle on the server", async () => {
-    const { tracker } = await launchHistory({ logs: createStarts([30, 28]) });
+    const { tracker } = await launchHistory({ dayLogs: createStarts([30, 28]) });
 
     await pressLabel(/^Feb 1 – Feb 28/);
     await pressLabel("Leave this cycle out");
@@ -70,7 +71,7 @@ describe("cycle history", () => {
 
   it("counts an excluded cycle again", async () => {
     const { phone } = await launchHistory({
-      logs: createStarts([28]),
+      dayLogs: createStarts([28]),
       cycleSettings: { excludedCycleStarts: ["2027-02-01"] },
     });
 
@@ -83,7 +84,7 @@ describe("cycle history", () => {
 
   it("does not let a cycle with a pause be counted", async () => {
     const pauseRanges = [{ startDate: "2027-02-10", endDate: "2027-02-20" }];
-    await launchHistory({ logs: createStarts([28]), cycleSettings: { pauseRanges } });
+    await launchHistory({ dayLogs: createStarts([28]), cycleSettings: { pauseRanges } });
 
     await pressLabel(/Not counted$/);
 
@@ -92,16 +93,16 @@ describe("cycle history", () => {
 });
 
 describe("unlogged-period question", () => {
-  const logs = createStarts([28, 28, 56]);
+  const dayLogs = createStarts([28, 28, 56]);
 
   it("is absent for cycles of similar length", async () => {
-    await launchHistory({ logs: createStarts([28, 28, 35]) });
+    await launchHistory({ dayLogs: createStarts([28, 28, 35]) });
 
     expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
   it("names the long cycle of lengths 28, 28 and 56", async () => {
-    await launchHistory({ logs });
+    await launchHistory({ dayLogs });
 
     expect(screen.getByText("Jan 4 – Feb 28 is about twice your usual length.")).toBeOnTheScreen();
   });
@@ -110,7 +111,7 @@ describe("unlogged-period question", () => {
     { answer: "Leave it out", expectedAverage: 28 },
     { answer: "It was that long", expectedAverage: 37 },
   ])("gives an average of $expectedAverage after $answer", async ({ answer, expectedAverage }) => {
-    await launchTracker("Today", { logs });
+    await launchOnTab("Today", { dayLogs });
 
     await pressLabel(answer);
     await openTab("Report");
@@ -119,7 +120,7 @@ describe("unlogged-period question", () => {
   });
 
   it("splits the long cycle at the suggested period", async () => {
-    await launchHistory({ logs });
+    await launchHistory({ dayLogs });
 
     await pressLabel("Add a period around Feb 1");
     await pressLabel("Save");
@@ -131,7 +132,7 @@ describe("unlogged-period question", () => {
   });
 
   it("is not asked again after an answer and a restart", async () => {
-    const { phone } = await launchTracker("Today", { logs });
+    const { phone } = await launchOnTab("Today", { dayLogs });
     await pressLabel("It was that long");
 
     await restartApp(phone);
@@ -141,7 +142,7 @@ describe("unlogged-period question", () => {
   });
 
   it("returns after Undo", async () => {
-    await launchTracker("Today", { logs });
+    await launchOnTab("Today", { dayLogs });
     await pressLabel("Leave it out");
 
     await pressLabel("Undo");

@@ -4,12 +4,12 @@ import { openTab, pressLabel } from "../../../../test/launchApp";
 import {
   createStarts,
   getDayState,
-  launchTracker,
+  launchOnTab,
   MARCH_PERIOD,
 } from "../../calendar/test/calendarHelpers";
 
 async function launchCycleSettings(options) {
-  const launch = await launchTracker("Today", { logs: MARCH_PERIOD, ...options });
+  const launch = await launchOnTab("Today", { dayLogs: MARCH_PERIOD, ...options });
   await pressLabel("Settings");
   await pressLabel(/^Cycle and predictions/);
   return launch;
@@ -31,7 +31,7 @@ it("moves the prediction with the typical cycle length before a full cycle", asy
 });
 
 it("says when the logged average has replaced the typical length", async () => {
-  await launchCycleSettings({ logs: createStarts([31]) });
+  await launchCycleSettings({ dayLogs: createStarts([31]) });
 
   expect(screen.getByText(/your own 31-day average/)).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ it("leaves only logged days on the calendar while paused", async () => {
 
 it("resumes predictions from the calendar's paused row", async () => {
   const pauseRanges = [{ startDate: "2027-03-10", endDate: null }];
-  await launchTracker("Calendar", { logs: MARCH_PERIOD, cycleSettings: { pauseRanges } });
+  await launchOnTab("Calendar", { dayLogs: MARCH_PERIOD, cycleSettings: { pauseRanges } });
 
   await pressLabel(/^Predictions are paused/);
   await pressLabel("Pause predictions");

@@ -1,23 +1,26 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 
 import { openTab, pressLabel, restartApp } from "../../../../test/launchApp";
 import { putDayLogs } from "../../../../test/testApi";
 import {
+  fireGesture,
   getDay,
   getDayState,
-  launchTracker,
+  getVisibleMonth,
+  launchOnTab,
   MARCH_PERIOD,
   pressDay,
 } from "../../calendar/test/calendarHelpers";
 
 async function launchEditor(options) {
-  const launch = await launchTracker("Calendar", options);
+  const launch = await launchOnTab("Calendar", options);
   await pressLabel("Edit period days");
   return launch;
 }
 
 it("stores three past periods in seven taps", async () => {
-  const { tracker } = await launchTracker("Calendar");
+  const { tracker } = await launchOnTab("Calendar");
 
   await pressLabel("Edit period days");
   await pressDay("March 1");
@@ -56,7 +59,7 @@ it("predicts the same date from starts entered out of order, also after a restar
 });
 
 it("shortens a period by one tapped day", async () => {
-  await launchEditor({ logs: MARCH_PERIOD });
+  await launchEditor({ dayLogs: MARCH_PERIOD });
 
   await pressDay("March 5");
   await pressLabel("Save");
@@ -74,7 +77,7 @@ it("lists the edits of a month that is no longer visible", async () => {
 });
 
 it("returns to the empty state when the only period is cleared", async () => {
-  await launchEditor({ logs: MARCH_PERIOD });
+  await launchEditor({ dayLogs: MARCH_PERIOD });
 
   for (const day of [1, 2, 3, 4, 5]) await pressDay(`March ${day}`);
   await pressLabel("Save");
@@ -83,7 +86,7 @@ it("returns to the empty state when the only period is cleared", async () => {
 });
 
 it("restores the previous period days with Undo", async () => {
-  await launchEditor({ logs: MARCH_PERIOD });
+  await launchEditor({ dayLogs: MARCH_PERIOD });
   await pressDay("March 1");
   await pressDay("March 6");
   await pressLabel("Save");
@@ -97,7 +100,7 @@ it.each([
   { answer: "Same period", expectedState: "Period" },
   { answer: "New period", expectedState: "" },
 ])("applies the answer $answer to a start near another", async ({ answer, expectedState }) => {
-  await launchEditor({ logs: MARCH_PERIOD });
+  await launchEditor({ dayLogs: MARCH_PERIOD });
   await pressDay("March 7");
   await pressLabel("Save");
 
@@ -118,10 +121,19 @@ it("keeps a period that another device adds during the edit", async () => {
   expect(["March 3", "March 20"].map(getDayState)).toEqual(["Period", "Period"]);
 });
 
-it("disables future days and months", async () => {
+it("disables a future day", async () => {
   await launchEditor();
 
   expect(getDay("March 25")).toBeDisabled();
+});
+
+it("does not move past the current month", async () => {
+  await launchOnTab("Report");
+  await pressLabel("Add a past period");
+
+  await fireGesture("monthSwipe", [{ state: State.END, translationX: -120, velocityX: 0 }]);
+
+  expect(getVisibleMonth()).toBe("March 2027");
   expect(screen.getByLabelText("Next month")).toBeDisabled();
 });
 

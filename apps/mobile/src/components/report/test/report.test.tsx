@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { pressLabel } from "../../../../test/launchApp";
 import {
   createStarts,
-  launchTracker,
+  launchOnTab,
   MARCH_PERIOD,
   pressDay,
 } from "../../calendar/test/calendarHelpers";
@@ -15,14 +15,14 @@ const HEADACHE_LOGS = { ...createStarts([28]), "2027-02-03": HEADACHE, "2027-03-
 
 describe("without a report", () => {
   it("shows the empty state after one start", async () => {
-    await launchTracker("Report", { logs: MARCH_PERIOD });
+    await launchOnTab("Report", { dayLogs: MARCH_PERIOD });
 
     expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen();
     expect(screen.getByText(/You have one so far/)).toBeOnTheScreen();
   });
 
   it("shows the report once a past period is added from the empty state", async () => {
-    await launchTracker("Report", { logs: MARCH_PERIOD });
+    await launchOnTab("Report", { dayLogs: MARCH_PERIOD });
 
     await pressLabel("Add a past period");
     await pressDay("February 2");
@@ -32,7 +32,7 @@ describe("without a report", () => {
   });
 
   it("locks the report when the trial ends offline", async () => {
-    const { phone } = await launchTracker("Report", { logs: HEADACHE_LOGS });
+    const { phone } = await launchOnTab("Report", { dayLogs: HEADACHE_LOGS });
 
     phone.isOnline = false;
     phone.now = "2027-04-02T12:00:00.000Z";
@@ -45,41 +45,41 @@ describe("without a report", () => {
 
 describe("finding and figures", () => {
   it.each([
-    { logs: HEADACHE_LOGS, finding: "You tend to log headache around day 3 of your period." },
-    { logs: createStarts([30, 26]), finding: "Your recent cycles lasted 26 to 30 days." },
-    { logs: createStarts([29, 29]), finding: "2 recent cycles each lasted 29 days." },
-    { logs: createStarts([90]), finding: "None of your cycles counts toward an average yet." },
-  ])("leads with: $finding", async ({ logs, finding }) => {
-    await launchTracker("Report", { logs });
+    { dayLogs: HEADACHE_LOGS, finding: "You tend to log headache around day 3 of your period." },
+    { dayLogs: createStarts([30, 26]), finding: "Your recent cycles lasted 26 to 30 days." },
+    { dayLogs: createStarts([29, 29]), finding: "Your recent cycles each lasted 29 days." },
+    { dayLogs: createStarts([90]), finding: "None of your cycles counts toward an average yet." },
+  ])("leads with: $finding", async ({ dayLogs, finding }) => {
+    await launchOnTab("Report", { dayLogs });
 
     expect(screen.getByText(finding)).toBeOnTheScreen();
   });
 
   it("calls the cycle length assumed when no cycle counts", async () => {
-    await launchTracker("Report", { logs: createStarts([90]) });
+    await launchOnTab("Report", { dayLogs: createStarts([90]) });
 
     expect(screen.getByLabelText("Assumed cycle, 28 days")).toBeOnTheScreen();
   });
 
   it("shows the medical disclaimer", async () => {
-    await launchTracker("Report", { logs: createStarts([28]) });
+    await launchOnTab("Report", { dayLogs: createStarts([28]) });
 
     expect(screen.getByText(/not medical advice/)).toBeOnTheScreen();
   });
 });
 
 describe("lengths 28, 117 and 28", () => {
-  const logs = createStarts([28, 117, 28]);
+  const dayLogs = createStarts([28, 117, 28]);
 
   it("marks the gap and leaves it out of the average", async () => {
-    await launchTracker("Report", { logs });
+    await launchOnTab("Report", { dayLogs });
 
     expect(screen.getByLabelText(/117 days, .*, Gap in the log, Not counted$/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Average cycle, 28 days")).toBeOnTheScreen();
   });
 
   it("keeps the chart's scale", async () => {
-    await launchTracker("Report", { logs });
+    await launchOnTab("Report", { dayLogs });
 
     const bars = screen.getAllByLabelText(/^Cycle from/);
     expect(bars.map((bar) => StyleSheet.flatten(bar.props.style).height)).toEqual([120, 120, 120]);
@@ -88,14 +88,14 @@ describe("lengths 28, 117 and 28", () => {
 
 describe("symptoms, moods and patterns", () => {
   it("speaks a symptom's frequency up to the last day of the longest cycle", async () => {
-    const logs = {
+    const dayLogs = {
       ...createStarts([45]),
       "2027-01-17": HEADACHE,
       "2027-02-28": HEADACHE,
       "2027-03-03": HEADACHE,
     };
 
-    await launchTracker("Report", { logs });
+    await launchOnTab("Report", { dayLogs });
 
     expect(
       screen.getByLabelText("Headache, Most on day 3, day 3 in 2 cycles, day 45 in 1 cycle"),
@@ -110,7 +110,7 @@ describe("symptoms, moods and patterns", () => {
       acne: "mild",
       chills: "mild",
     };
-    await launchTracker("Report", { logs: { ...createStarts([28]), "2027-03-09": { symptoms } } });
+    await launchOnTab("Report", { dayLogs: { ...createStarts([28]), "2027-03-09": { symptoms } } });
     expect(screen.queryByText("Chills")).toBeNull();
 
     await pressLabel("Show all 5");
@@ -125,14 +125,14 @@ describe("symptoms, moods and patterns", () => {
       "2027-03-11": { mood: "down" },
     };
 
-    await launchTracker("Report", { logs: { ...createStarts([28]), ...moodLogs } });
+    await launchOnTab("Report", { dayLogs: { ...createStarts([28]), ...moodLogs } });
 
     expect(screen.getByLabelText("Good, 67%, 2 days")).toBeOnTheScreen();
     expect(screen.getByLabelText("Down, 33%, 1 day")).toBeOnTheScreen();
   });
 
   it("opens the records behind a pattern", async () => {
-    await launchTracker("Report", { logs: HEADACHE_LOGS });
+    await launchOnTab("Report", { dayLogs: HEADACHE_LOGS });
 
     await pressLabel("Headache, Period day 3 · 2 cycles in a row");
 
@@ -140,7 +140,7 @@ describe("symptoms, moods and patterns", () => {
   });
 
   it("says what to log when only periods are logged", async () => {
-    await launchTracker("Report", { logs: createStarts([28]) });
+    await launchOnTab("Report", { dayLogs: createStarts([28]) });
 
     expect(screen.getAllByText(/^Log symptoms|^Log your mood|^Nothing repeats yet/)).toHaveLength(
       3,
