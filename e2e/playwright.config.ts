@@ -1,15 +1,10 @@
 import { defineConfig } from "@playwright/test";
 import { THEME_NAMES } from "@twotide/domain";
-import which from "which";
 
+import { findChromium } from "./support/findChromium";
 import type { VariantOptions } from "./support/fixtures";
 
 const PREVIEW_PORT = 8091;
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ["chromium", "chromium-browser"].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-if (!executablePath) throw new Error("Chromium is not on PATH: install it, or set CHROMIUM_PATH");
 
 const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 
@@ -55,7 +50,7 @@ export default defineConfig<VariantOptions>({
     locale: "en-US",
     timezoneId: "UTC",
     contextOptions: { reducedMotion: "reduce" },
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: "flows", testDir: "flows" },
