@@ -20,6 +20,7 @@ import {
   createAnniversaryRepository,
   createDayLogRepository,
   createHistoryRepository,
+  createPatternAlertRepository,
   createTrackerRepository,
 } from "./trackerRepositories";
 
@@ -36,6 +37,7 @@ function createRepositories(tables: MemoryTables): Repositories {
     message: createMessageRepository(tables),
     oauth: createOAuthRepository(tables),
     partnerNote: createPartnerNoteRepository(tables),
+    patternAlert: createPatternAlertRepository(tables),
     rateLimit: createRateLimitRepository(tables),
     session: createSessionRepository(tables),
     sharedDay: createSharedDayRepository(tables),

@@ -19,6 +19,7 @@ export function deleteAccountRows(tables: MemoryTables, id: string): void {
     tables.coachingRecords.deleteRows({ linkId });
   }
   tables.dayLogs.deleteRows({ trackerId: id });
+  tables.patternAlerts.deleteRows({ trackerId: id });
   tables.anniversaries.deleteRows({ trackerId: id });
   tables.sharedDays.deleteRows({ trackerId: id });
   tables.partnerNotes.deleteRows({ partnerId: id });

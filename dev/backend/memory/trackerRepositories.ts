@@ -78,6 +78,18 @@ export function createHistoryRepository({ dayLogs }: MemoryTables): Repositories
   };
 }
 
+export function createPatternAlertRepository({
+  patternAlerts,
+}: MemoryTables): Repositories["patternAlert"] {
+  return {
+    listAlerts: async (trackerId) => patternAlerts.listRows({ trackerId }),
+    async replaceAlerts(trackerId, alerts) {
+      patternAlerts.deleteRows({ trackerId });
+      for (const alert of alerts) patternAlerts.insertRow(alert);
+    },
+  };
+}
+
 export function createAnniversaryRepository({
   anniversaries,
 }: MemoryTables): Repositories["anniversary"] {

@@ -132,6 +132,16 @@ CREATE TABLE "day_logs" (
 	CONSTRAINT "day_logs_tracker_id_date_pk" PRIMARY KEY("tracker_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "pattern_alerts" (
+	"tracker_id" uuid NOT NULL,
+	"symptom_id" text NOT NULL,
+	"severity" text NOT NULL,
+	"cycle_day" integer NOT NULL,
+	"cycles_matched" integer NOT NULL,
+	"expected_date" date,
+	CONSTRAINT "pattern_alerts_tracker_id_symptom_id_cycle_day_pk" PRIMARY KEY("tracker_id","symptom_id","cycle_day")
+);
+--> statement-breakpoint
 CREATE TABLE "trackers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"revision" integer NOT NULL,
@@ -140,8 +150,7 @@ CREATE TABLE "trackers" (
 	"cycle_settings" jsonb NOT NULL,
 	"cycle_settings_edit_times" jsonb NOT NULL,
 	"sharing_settings" jsonb NOT NULL,
-	"linked_at" date,
-	"pattern_alerts" jsonb NOT NULL
+	"linked_at" date
 );
 --> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -156,6 +165,7 @@ ALTER TABLE "partner_notes" ADD CONSTRAINT "partner_notes_partner_id_users_id_fk
 ALTER TABLE "shared_days" ADD CONSTRAINT "shared_days_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "anniversaries" ADD CONSTRAINT "anniversaries_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_logs" ADD CONSTRAINT "day_logs_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pattern_alerts" ADD CONSTRAINT "pattern_alerts_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trackers" ADD CONSTRAINT "trackers_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "oauth_identities_account_id_index" ON "oauth_identities" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint

@@ -1,4 +1,4 @@
-import type { CycleSettings, DayLog, PatternAlert, SharingSettings } from "@twotide/domain";
+import type { CycleSettings, DayLog, Severity, SharingSettings, SymptomId } from "@twotide/domain";
 import {
   boolean,
   date,
@@ -39,7 +39,6 @@ export const trackers = pgTable("trackers", {
    * locked row, so a join to `links` could miss a concurrent unlink.
    */
   linkedAt: date(),
-  patternAlerts: jsonb().$type<Omit<PatternAlert, "records">[]>().notNull(),
 });
 
 /** The fields that cycle analysis reads are columns, so a history query loads nothing else. */
@@ -63,11 +62,27 @@ export const dayLogs = pgTable(
   (table) => [
     primaryKey({ columns: [table.trackerId, table.date] }),
     index().on(table.trackerId, table.revision),
-    // One tracker's rows are spread over the table, so this index holds all that history queries read.
+    // One tracker's rows are spread over the table, so this index covers the history queries.
     index("day_logs_history_index")
       .on(table.trackerId, table.date, table.periodFlag, table.isOneDayPeriod, table.symptoms)
       .where(isHistoryRow(table)),
   ],
+);
+
+export const patternAlerts = pgTable(
+  "pattern_alerts",
+  {
+    trackerId: uuid()
+      .notNull()
+      .references(() => trackers.id, { onDelete: "cascade" }),
+    symptomId: text().$type<SymptomId>().notNull(),
+    severity: text().$type<Severity>().notNull(),
+    cycleDay: integer().notNull(),
+    cyclesMatched: integer().notNull(),
+    /** `null` while the period is late. */
+    expectedDate: date(),
+  },
+  (table) => [primaryKey({ columns: [table.trackerId, table.symptomId, table.cycleDay] })],
 );
 
 export const anniversaries = pgTable(

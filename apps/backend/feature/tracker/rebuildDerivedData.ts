@@ -1,10 +1,29 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { buildSharedDay, type DayLog, type LocalDate, type SharedDay } from "@twotide/domain";
+import {
+  buildSharedDay,
+  type DayLog,
+  type LocalDate,
+  type PatternAlert,
+  type SharedDay,
+} from "@twotide/domain";
 
 import type { Repositories } from "../../infra/database/repositories";
 import { loadHistory } from "./loadHistory";
 import type { TrackerRow } from "./trackerRepository";
+
+async function storePatternAlerts(
+  repositories: Repositories,
+  trackerId: string,
+  alerts: PatternAlert[],
+): Promise<void> {
+  const rows = alerts.map(({ records, ...alert }) => ({ trackerId, ...alert }));
+  const storedRows = await repositories.patternAlert.listAlerts(trackerId);
+  const isUnchanged =
+    rows.length === storedRows.length &&
+    rows.every((row) => storedRows.some((storedRow) => isDeepStrictEqual(row, storedRow)));
+  if (!isUnchanged) await repositories.patternAlert.replaceAlerts(trackerId, rows);
+}
 
 /**
  * Stores the pattern alerts and, for a linked tracker, the SharedDay of `today`, which it returns.
@@ -19,11 +38,7 @@ export async function rebuildDerivedData(
 ): Promise<SharedDay | null> {
   const { id: trackerId, cycleSettings, sharingSettings, linkedAt } = tracker;
   const history = await loadHistory(repositories.history, tracker, today);
-
-  const patternAlerts = history.patternAlerts.map(({ records, ...alert }) => alert);
-  if (!isDeepStrictEqual(patternAlerts, tracker.patternAlerts)) {
-    await repositories.tracker.updateTracker(trackerId, { patternAlerts });
-  }
+  await storePatternAlerts(repositories, trackerId, history.patternAlerts);
   if (linkedAt === null) return null;
 
   const todayLog =

@@ -14,7 +14,6 @@ export function createTrackerRow(id: string): TrackerRow {
     cycleSettingsEditTimes: EMPTY_EDIT_TIMES,
     sharingSettings: DEFAULT_SHARING_SETTINGS,
     linkedAt: null,
-    patternAlerts: [],
   };
 }
 

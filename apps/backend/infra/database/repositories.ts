@@ -53,6 +53,10 @@ import {
   type HistoryRepository,
 } from "../../feature/tracker/historyRepository";
 import {
+  createPatternAlertRepository,
+  type PatternAlertRepository,
+} from "../../feature/tracker/patternAlertRepository";
+import {
   createTrackerRepository,
   type TrackerRepository,
 } from "../../feature/tracker/trackerRepository";
@@ -70,6 +74,7 @@ export type Repositories = {
   message: MessageRepository;
   oauth: OAuthRepository;
   partnerNote: PartnerNoteRepository;
+  patternAlert: PatternAlertRepository;
   rateLimit: RateLimitRepository;
   session: SessionRepository;
   sharedDay: SharedDayRepository;
@@ -98,6 +103,7 @@ export function createRepositories(database: QueryExecutor): Repositories {
     message: createMessageRepository(database),
     oauth: createOAuthRepository(database),
     partnerNote: createPartnerNoteRepository(database),
+    patternAlert: createPatternAlertRepository(database),
     rateLimit: createRateLimitRepository(database),
     session: createSessionRepository(database),
     sharedDay: createSharedDayRepository(database),

@@ -12,7 +12,7 @@ it("deletes the logs and everything derived from them", async ({ server }) => {
 
   expect(await server.database.readTables()).toMatchObject({
     dayLogs: [],
-    trackers: [{ patternAlerts: [] }],
+    patternAlerts: [],
     sharedDays: [{ fields: null }],
   });
 });

@@ -1,21 +1,18 @@
+import { generateHistory } from "@twotide/dev-backend/seed/generateHistory";
 import { it, NOW, TODAY } from "@twotide/dev-backend/testing/serverTest";
-import type { ChangedFields } from "@twotide/domain";
+import { analyzeCycles, type ChangedFields, DEFAULT_CYCLE_SETTINGS } from "@twotide/domain";
 import { expect } from "vitest";
 
 import { logHeadachePattern } from "../../../test/logHeadachePattern";
-
-async function readStoredAlerts(server) {
-  const { trackers } = await server.database.readTables();
-  return trackers[0].patternAlerts;
-}
 
 it("acceptance check 10: stores an alert for the coming day 3", async ({ server }) => {
   const tracker = await server.signUpTracker();
 
   await logHeadachePattern(tracker);
 
-  expect(await readStoredAlerts(server)).toEqual([
+  expect((await server.database.readTables()).patternAlerts).toEqual([
     {
+      trackerId: tracker.user.id,
       symptomId: "headache",
       severity: "severe",
       cycleDay: 3,
@@ -31,7 +28,28 @@ it("removes an alert when one of its records is cleared", async ({ server }) => 
 
   await tracker.putDayLog("2026-02-03", { symptoms: { headache: null } });
 
-  expect(await readStoredAlerts(server)).toEqual([]);
+  expect((await server.database.readTables()).patternAlerts).toEqual([]);
+});
+
+it("stores the alerts that the whole history gives", async ({ server }) => {
+  const tracker = await server.signUpTracker();
+  const dayLogs = generateHistory({ today: TODAY, dayCount: 730, seed: 7 });
+
+  await tracker.putHistory(dayLogs);
+
+  const { patternAlerts } = analyzeCycles({
+    dayLogs,
+    cycleSettings: DEFAULT_CYCLE_SETTINGS,
+    today: TODAY,
+  });
+  const expectedRows = patternAlerts.map(({ records, ...alert }) => ({
+    ...alert,
+    trackerId: tracker.user.id,
+  }));
+  expect(expectedRows).not.toEqual([]);
+  expect(new Set((await server.database.readTables()).patternAlerts)).toEqual(
+    new Set(expectedRows),
+  );
 });
 
 it("averages cycles from years ago when there are no recent ones", async ({ server }) => {
