@@ -43,7 +43,7 @@ test("an expired code without a connection", async ({ app, createAccounts, t }) 
   await app.pressButton(t("sharing:invitation.create"));
 
   await app.getText(t("common:errors.network")).waitFor();
-  await app.captureScreen("sharing-code-expired-offline");
+  await app.captureScreen("sharing-code-expired-offline", { isFullHeight: true });
 });
 
 test("the preview while loading and after a timeout", async ({ app, createAccounts, t }) => {
@@ -57,7 +57,7 @@ test("the preview while loading and after a timeout", async ({ app, createAccoun
 
   await Promise.all(stalledRoutes.map((route) => route.abort()));
   await app.getText(t("sharing:preview.unavailable")).waitFor();
-  await app.captureScreen("sharing-preview-timeout");
+  await app.captureScreen("sharing-preview-timeout", { isFullHeight: true });
 });
 
 test("confirmations and restrictions", async ({ app, createAccounts, t }) => {

@@ -1,4 +1,3 @@
 export * from "./buildSharedDay";
-export * from "./isHistoryWindowSufficient";
 export * from "./sharedDaySchema";
 export * from "./sharingSettings";

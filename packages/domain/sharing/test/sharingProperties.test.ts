@@ -1,15 +1,10 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { addDays, analyzeCycles } from "../..";
+import { addDays } from "../..";
 import { assertProperty, fieldArbitraries, historyArbitrary } from "../../test/arbitraries";
 import { applyChanges } from "../../test/builders";
-import {
-  buildSharedDay,
-  DEFAULT_SHARING_SETTINGS,
-  isHistoryWindowSufficient,
-  SHARING_CATEGORIES,
-} from "..";
+import { buildSharedDay, DEFAULT_SHARING_SETTINGS, SHARING_CATEGORIES } from "..";
 
 const CATEGORY_BY_FIELD = {
   symptoms: "symptoms",
@@ -99,32 +94,5 @@ describe("buildSharedDay", () => {
         );
       },
     );
-  });
-});
-
-describe("isHistoryWindowSufficient", () => {
-  it("accepts a window only if it gives the same card and alerts as the whole history", () => {
-    const link = { linkedAt: "2025-01-01", sharingSettings: DEFAULT_SHARING_SETTINGS };
-    let truncatedWindowCount = 0;
-    assertProperty(
-      { history: historyArbitrary, dayCount: fc.nat(400) },
-      ({ history, dayCount }) => {
-        const windowStart = addDays(history.today, -dayCount);
-        const recent = {
-          ...history,
-          dayLogs: history.dayLogs.filter(({ date }) => date >= windowStart),
-        };
-        if (!isHistoryWindowSufficient({ ...recent, windowStart })) return;
-
-        const expectedCard = buildSharedDay({ ...history, ...link });
-        expect(buildSharedDay({ ...recent, ...link })).toEqual(expectedCard);
-        expect(analyzeCycles(recent).patternAlerts).toEqual(analyzeCycles(history).patternAlerts);
-        if (expectedCard?.phase && recent.dayLogs.length < history.dayLogs.length)
-          truncatedWindowCount++;
-      },
-      2000,
-    );
-    // The property would also hold for a function that accepts no window.
-    expect(truncatedWindowCount).toBeGreaterThan(100);
   });
 });

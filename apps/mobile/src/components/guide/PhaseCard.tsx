@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useLinkedName } from "../../hooks/useLinkedName";
+import { joinLabels } from "../../utils/joinLabels";
 import { Card } from "../common/Card";
 import { Tag } from "../common/Tag";
 import { Text } from "../common/Text";
@@ -24,7 +25,7 @@ export function PhaseCard({ phase, isCurrent }: { phase: Phase; isCurrent: boole
           {isCurrent && <Tag tone={tone} label={t("currentPhaseTag", { name })} />}
         </View>
         <Text variant="secondary" color="textMuted">
-          {t("curve.caption", { days: t(`phases.${phase}.days`) })}
+          {joinLabels([t(`phases.${phase}.days`), t("curve.caption")])}
         </Text>
       </View>
       <EnergyCurve phase={phase} tone={tone} />

@@ -24,14 +24,14 @@ export function PhaseTopics({ phase }: { phase: Phase }): ReactNode {
   return (
     <RowGroup>
       {TOPICS.map(({ topic, icon }) => (
-        <View key={topic} className="flex-row gap-3 border-border border-t py-3.5">
-          <IconTile icon={icon} />
-          <View className="flex-1">
-            <Text role="heading" weight="semibold">
+        <View key={topic} className="gap-2 border-border border-t py-4">
+          <View className="flex-row items-center gap-3">
+            <IconTile icon={icon} />
+            <Text role="heading" variant="section" className="flex-1">
               {t(`topics.${topic}`)}
             </Text>
-            <Text color="textMuted">{t(`phases.${phase}.${topic}`)}</Text>
           </View>
+          <Text color="textMuted">{t(`phases.${phase}.${topic}`)}</Text>
         </View>
       ))}
     </RowGroup>
