@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useSyncState, useSyncStore } from "../../contexts/SyncContext";
 import { Button } from "../common/Button";
-import { EmptyState } from "../common/EmptyState";
+import { IllustratedHeading } from "../common/IllustratedHeading";
 import { RowGroup } from "../common/RowGroup";
 import { Screen } from "../common/Screen";
 import { SectionLabel } from "../common/SectionLabel";
@@ -22,8 +22,9 @@ export function SyncStatusScreen(): ReactNode {
   const rejectedEdits = useSyncState((state) => state.rejectedEdits);
 
   return (
-    <Screen header={<StackHeader title={t("title")} />}>
-      <EmptyState icon={icon} title={title} description={description}>
+    <Screen
+      header={<StackHeader title={t("title")} />}
+      footer={
         <Button
           variant="secondary"
           icon={RefreshCw}
@@ -31,7 +32,9 @@ export function SyncStatusScreen(): ReactNode {
           isLoading={isSyncing}
           onPress={syncStore.syncChanges}
         />
-      </EmptyState>
+      }
+    >
+      <IllustratedHeading icon={icon} title={title} description={description} />
       <RowGroup>
         <NotesConflictRow />
       </RowGroup>
