@@ -1,3 +1,4 @@
+import { globalAgent } from "node:http";
 import { format } from "node:util";
 
 import { configure } from "@testing-library/react-native";
@@ -33,3 +34,6 @@ afterEach(() => {
   warnings = [];
   expect(printedWarnings).toEqual([]);
 });
+
+// Each test file loads its own axios, which adds a listener to every kept-alive socket.
+afterAll(() => globalAgent.destroy());

@@ -37,7 +37,12 @@ export function MainNavigator(): ReactNode {
         <Stack.Group>
           <Stack.Screen name="TrackerTabs" component={TrackerTabs} />
           <Stack.Screen name="DayLog" component={DayLogScreen} />
-          <Stack.Screen name="EditPeriods" component={EditPeriodsScreen} />
+          <Stack.Screen
+            name="EditPeriods"
+            component={EditPeriodsScreen}
+            // On iOS 26 the back swipe starts anywhere, and would take the swipe to the previous month.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="CycleHistory" component={CycleHistoryScreen} />
           <Stack.Screen name="CycleSettings" component={CycleSettingsScreen} />
           <Stack.Screen name="AppointmentSummary" component={AppointmentSummaryScreen} />

@@ -16,15 +16,16 @@ type RoleCardProps = { role: Role; isSelected: boolean; onPress: () => void };
 export function RoleCard({ role, isSelected, onPress }: RoleCardProps): ReactNode {
   const { t } = useTranslation("auth");
   const title = t(`account.roles.${role}.title`);
+  const description = t(`account.roles.${role}.description`);
 
   return (
-    <OptionCard label={title} isSelected={isSelected} onPress={onPress}>
+    <OptionCard label={title} hint={description} isSelected={isSelected} onPress={onPress}>
       <View className="flex-1 flex-row flex-wrap items-center gap-3.5">
         <TideIllustration icon={ICON_BY_ROLE[role]} size={72} />
-        <View className="shrink grow basis-40 gap-0.5">
+        <View className="max-w-full grow basis-40 gap-0.5">
           <Text variant="section">{title}</Text>
           <Text variant="secondary" color="textMuted">
-            {t(`account.roles.${role}.description`)}
+            {description}
           </Text>
         </View>
       </View>

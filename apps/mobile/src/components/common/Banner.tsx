@@ -24,7 +24,8 @@ export function Banner({ icon, message, tone = "warning", action }: BannerProps)
       className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-card px-4 py-2"
       style={{ backgroundColor: colors[background] }}
     >
-      <View className="min-h-11 shrink grow basis-48 flex-row items-center gap-3 py-1">
+      {/* With `shrink`, Yoga would ignore the basis and never wrap the action. */}
+      <View className="min-h-11 max-w-full grow basis-48 flex-row items-center gap-3 py-1">
         <Icon icon={icon} color={foreground} />
         <Text variant="secondary" weight="medium" color={foreground} className="flex-1">
           {message}

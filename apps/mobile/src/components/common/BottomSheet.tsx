@@ -1,41 +1,23 @@
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-} from "react";
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, {
-  FadeIn,
-  FadeOut,
-  SlideInDown,
-  SlideOutDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useServices } from "../../contexts/ServicesContext";
 import { ANIMATION_DURATION_MS, SCRIM_COLOR } from "../../theme/tokens";
 import { Overlay } from "./Overlay";
-import { Text } from "./Text";
+import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
 
-const DISMISS_DISTANCE = 80;
+const MIN_SCRIM_HEIGHT = 44;
 
 const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, backgroundColor: SCRIM_COLOR },
   container: { flex: 1, justifyContent: "flex-end" },
-  panel: { flexShrink: 1 },
 });
 
-type SheetPanelProps = PropsWithChildren<{ title?: string; onClose: () => void }>;
-
-function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactNode {
+function SheetDialog({ onClose, ...panelProps }: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
   const insets = useSafeAreaInsets();
@@ -43,18 +25,15 @@ function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactNode {
   const handleBackButton = useEffectEvent(onClose);
   useEffect(() => device.subscribeToBackButton(() => handleBackButton()), [device]);
 
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.value }] }));
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) onClose();
-      dragOffset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
-    });
-
   return (
-    <View role="dialog" aria-modal className="absolute inset-0" onAccessibilityEscape={onClose}>
+    // A collapsed view would not receive VoiceOver's escape gesture.
+    <View
+      role="dialog"
+      aria-modal
+      collapsable={false}
+      className="flex-1"
+      onAccessibilityEscape={() => onClose()}
+    >
       <Animated.View
         entering={FadeIn.duration(ANIMATION_DURATION_MS)}
         exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
@@ -67,43 +46,22 @@ function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactNode {
           onPress={() => onClose()}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
+      {/* A slide ends at the position measured at its start, so the keyboard must not move this view. */}
+      <Animated.View
+        entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+        exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
         pointerEvents="box-none"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + 44 }]}
+        style={StyleSheet.absoluteFill}
       >
-        <Animated.View
-          entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
-          exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
-          style={styles.panel}
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { paddingTop: insets.top + MIN_SCRIM_HEIGHT }]}
         >
-          <Animated.View style={[styles.panel, dragStyle]}>
-            <View
-              className="shrink rounded-t-sheet bg-surface"
-              style={{ paddingBottom: insets.bottom }}
-            >
-              <GestureDetector gesture={dragGesture}>
-                <View collapsable={false} className="items-center pt-2.5 pb-4">
-                  <View className="h-[5px] w-[38px] rounded-full bg-border" />
-                </View>
-              </GestureDetector>
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-4 px-5 pb-4"
-              >
-                {title ? (
-                  <Text role="heading" variant="title">
-                    {title}
-                  </Text>
-                ) : null}
-                {children}
-              </ScrollView>
-            </View>
-          </Animated.View>
-        </Animated.View>
-      </KeyboardAvoidingView>
+          <SheetPanel onClose={onClose} {...panelProps} />
+        </KeyboardAvoidingView>
+      </Animated.View>
     </View>
   );
 }
@@ -117,7 +75,7 @@ export function BottomSheet(props: SheetPanelProps): ReactNode {
 
   return (
     <Overlay>
-      <SheetPanel {...props} />
+      <SheetDialog {...props} />
     </Overlay>
   );
 }

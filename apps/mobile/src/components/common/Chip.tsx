@@ -38,7 +38,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === "button" ? undefined : isSelected}
-      className="max-w-full py-[3px]"
+      className="shrink py-[3px]"
       onPress={() => onPress()}
     >
       <View className="min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 px-3.5 py-1.5">

@@ -18,16 +18,25 @@ export function RadioMark({ isSelected }: { isSelected: boolean }): ReactNode {
 
 type OptionCardProps = PropsWithChildren<{
   label: string;
+  /** Read by screen readers after `label`. */
+  hint?: string;
   isSelected: boolean;
   onPress: () => void;
 }>;
 
 /** A card that is one choice of several. `children` form a row that includes a RadioMark. */
-export function OptionCard({ label, isSelected, onPress, children }: OptionCardProps): ReactNode {
+export function OptionCard({
+  label,
+  hint,
+  isSelected,
+  onPress,
+  children,
+}: OptionCardProps): ReactNode {
   return (
     <Touchable
       role="radio"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isSelected}
       className={`flex-row items-center gap-3 rounded-card border-2 bg-surface p-3.5 ${isSelected ? "border-accent" : "border-surface"}`}
       style={CARD_SHADOW}

@@ -1,7 +1,6 @@
 import {
   createContext,
   type Dispatch,
-  Fragment,
   type PropsWithChildren,
   type ReactNode,
   type SetStateAction,
@@ -30,8 +29,15 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
       <View collapsable={false} aria-hidden={overlays.length > 0} className="flex-1">
         {children}
       </View>
-      {overlays.map(([id, overlay]) => (
-        <Fragment key={id}>{overlay}</Fragment>
+      {overlays.map(([id, overlay], index) => (
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < overlays.length - 1}
+          className="absolute inset-0"
+        >
+          {overlay}
+        </View>
       ))}
     </OverlayContext>
   );

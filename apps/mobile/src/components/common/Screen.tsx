@@ -41,6 +41,7 @@ export function Screen({ header, footer, refreshControl, children }: ScreenProps
       {header}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_GAP + (footer ? footerHeight : 0)}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
