@@ -93,6 +93,15 @@ export function createTestPhone({
       interceptorByRoute.set(route, interceptor);
       return () => interceptorByRoute.delete(route);
     },
+    /** Requests that start with `route` wait until the returned function is called. */
+    pauseRequests: (route) => {
+      let resumeRequests;
+      const resumption = new Promise((resolve) => {
+        resumeRequests = resolve;
+      });
+      phone.interceptRequests(route, (forwardRequest) => resumption.then(forwardRequest));
+      return resumeRequests;
+    },
   };
 
   phone.services = {

@@ -31,7 +31,12 @@ export function SignInNavigator({
           <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
         </Stack.Group>
       )}
-      <Stack.Screen name="Legal" component={LegalScreen} />
+      {/* Without the key, this screen would outlive those below it and have no way back. */}
+      <Stack.Screen
+        name="Legal"
+        component={LegalScreen}
+        navigationKey={needsAccount ? "needsAccount" : "signedOut"}
+      />
     </Stack.Navigator>
   );
 }

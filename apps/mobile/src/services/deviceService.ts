@@ -5,6 +5,8 @@ import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 import { AppState, type AppStateStatus, BackHandler, Linking, Share } from "react-native";
 
+import { ignoreError } from "../utils/ignoreError";
+
 type Unsubscribe = () => void;
 
 export type DeviceService = {
@@ -31,7 +33,8 @@ export function createDeviceService(): DeviceService {
     createId: randomUUID,
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     getFirstWeekday: () => (getCalendars()[0].firstWeekday ?? 1) - 1,
-    playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+    // A missing haptic must not fail the action that it accompanies.
+    playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(ignoreError),
     copyText: (text) => setStringAsync(text),
     shareText: (message) => Share.share({ message }),
     openSystemSettings: () => Linking.openSettings(),

@@ -58,7 +58,8 @@ export function createSession({
   }
 
   function handleSessionEnded(refusedToken: string): void {
-    if (refusedToken === getToken()) void endSession("refused");
+    // A failed cleanup leaves the refused token stored, so the next launch repeats it.
+    if (refusedToken === getToken()) endSession("refused").catch(ignoreError);
   }
 
   async function closeStores(): Promise<void> {
@@ -98,9 +99,10 @@ export function createSession({
   }
 
   async function storeSession(token: string, userId: string, isOnboarding: boolean): Promise<void> {
-    if (deviceStore.state.getState().userId !== userId) {
-      await deviceStore.updateSettings({ ...DEFAULT_USER_SETTINGS, userId, isOnboarding });
-    }
+    const isSameUser = deviceStore.state.getState().userId === userId;
+    await deviceStore.updateSettings(
+      isSameUser ? { userId } : { ...DEFAULT_USER_SETTINGS, userId, isOnboarding },
+    );
     await tokenStore.setToken(token);
     await openSession(token, userId);
   }
@@ -135,8 +137,9 @@ export function createSession({
     async createAccount(request) {
       const token = getToken();
       const user = await createOrGetUser(api, request);
-      if (token && token === getToken())
-        await storeSession(token, user.id, user.role === "tracker");
+      // The token differs when the user left the form during the request.
+      if (!token || token !== getToken()) return;
+      await storeSession(token, user.id, user.role === "tracker");
     },
     async repairData() {
       const { userId } = deviceStore.state.getState();

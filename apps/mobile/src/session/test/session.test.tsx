@@ -1,23 +1,17 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { ApiError } from "@twotide/contracts";
 
 import { createTestPhone } from "../../../test/createTestPhone";
-import {
-  launchApp,
-  launchSignedIn,
-  pressButton,
-  pressLabel,
-  typeText,
-} from "../../../test/launchApp";
-import { createAccounts, devClient, putDayLogs, TODAY } from "../../../test/testApi";
+import { launchApp, pressButton, pressLabel, restartApp, typeText } from "../../../test/launchApp";
+import { launchTracker } from "../../../test/launchTracker";
+import { createAccounts, devClient, TODAY } from "../../../test/testApi";
 import { openCodeScreen } from "../../components/auth/test/signInSteps";
 import { DEVICE_STORAGE_KEY } from "../deviceStore";
 
 const DAMAGED_DATA_TITLE = "Some saved data can’t be read";
 
-async function launchWithLoggedMood() {
-  const { tracker } = await createAccounts("emptyTracker");
-  await putDayLogs(tracker, { [TODAY]: { mood: "drained" } });
-  return { tracker, phone: await launchSignedIn(tracker) };
+function launchWithLoggedMood() {
+  return launchTracker({ dayLogs: { [TODAY]: { mood: "drained" } } });
 }
 
 /** Leaves a period start in the queue when the server ends the session. */
@@ -49,7 +43,7 @@ describe("a session that the server ended", () => {
   it("leaves no synced record on the phone", async () => {
     const { phone } = await endSessionWithQueuedStart();
 
-    expect([...phone.storedValues.values()].join()).not.toContain("drained");
+    expect(phone.getStoredText()).not.toContain("drained");
   });
 
   it("keeps the queued edit for the same user's next sign-in", async () => {
@@ -69,6 +63,30 @@ describe("a session that the server ended", () => {
     expect(await screen.findByText("Tap Start on your first day")).toBeOnTheScreen();
     expect(screen.queryByText("Drained")).not.toBeOnTheScreen();
   });
+});
+
+it("opens to Home with no network", async () => {
+  const { phone } = await launchWithLoggedMood();
+  phone.isOnline = false;
+
+  await restartApp(phone);
+
+  expect(screen.getByText("Drained")).toBeOnTheScreen();
+});
+
+it("offers a retry when the account cannot be downloaded after sign-in", async () => {
+  const { tracker } = await createAccounts("emptyTracker");
+  const phone = await launchApp();
+  const stopIntercepting = phone.interceptRequests("GET /account", () =>
+    Promise.reject(new ApiError(null)),
+  );
+  await signInByEmail(tracker);
+  await screen.findByText("Try again");
+  stopIntercepting();
+
+  await pressButton("Try again");
+
+  expect(await screen.findByRole("tab", { name: "Today" })).toBeOnTheScreen();
 });
 
 it("stays signed in when a proxy answers 401", async () => {

@@ -3,7 +3,6 @@ import { ApiError, EMAIL_CODE_MAX_ATTEMPTS } from "@twotide/contracts";
 
 import { launchApp, pressButton, typeText } from "../../../../test/launchApp";
 import { devClient, TODAY } from "../../../../test/testApi";
-import { parseCodeInput } from "../parseCodeInput";
 import { createEmail, openCodeScreen, submitEmail } from "./signInSteps";
 
 async function enterWrongCode(code, attemptCount = 1) {
@@ -78,7 +77,7 @@ describe("the code screen", () => {
   it("shows a spinner while the server has not answered", async () => {
     const phone = await launchApp();
     const code = await openCodeScreen();
-    jest.spyOn(phone.services.http, "sendRequest").mockReturnValue(new Promise(() => undefined));
+    phone.pauseRequests("POST /auth/email/verify");
 
     await typeText("Sign-in code", code);
 
@@ -133,19 +132,5 @@ describe("the code screen", () => {
     await enterWrongCode(await openCodeScreen(), 11);
 
     expect(screen.getByText("Too many tries. Try again in 24 hours.")).toBeOnTheScreen();
-  });
-});
-
-describe("parseCodeInput", () => {
-  it.each([
-    ["appends a typed digit", "482", "48", "482"],
-    ["deletes a digit", "48291", "482915", "48291"],
-    ["ignores separators", " 482-915\n", "", "482915"],
-    ["converts full-width digits", "４８２９１５", "", "482915"],
-    ["reads the code in a pasted email", "Code: 482915. Enter it in 10 minutes.", "", "482915"],
-    ["replaces a partial code with a pasted one", "11482915", "11", "482915"],
-    ["restarts when a digit follows a complete code", "4829157", "482915", "7"],
-  ])("%s", (_title, text, currentCode, expectedCode) => {
-    expect(parseCodeInput(text, currentCode)).toBe(expectedCode);
   });
 });

@@ -1,16 +1,15 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { launchSignedIn, pressButton, pressControl, restartApp } from "../../../../test/launchApp";
-import { createAccounts, putDayLogs } from "../../../../test/testApi";
+import { pressButton, pressControl, restartApp } from "../../../../test/launchApp";
+import { launchTracker } from "../../../../test/launchTracker";
+import { START } from "../../../../test/testApi";
 
-async function launchOnboarding({ importedLogs, promptResult = "granted" } = {}) {
-  const { tracker } = await createAccounts("emptyTracker");
-  if (importedLogs) await putDayLogs(tracker, importedLogs);
-  const phone = await launchSignedIn(tracker, {
+function launchOnboarding({ importedLogs, promptResult = "granted" } = {}) {
+  return launchTracker({
+    dayLogs: importedLogs,
     deviceSettings: { isOnboarding: true },
     fakeStates: { notifications: { permission: "requestable", promptResult } },
   });
-  return { tracker, phone };
 }
 
 async function submitStartDate(dateLabel) {
@@ -89,12 +88,7 @@ describe("the cycle step", () => {
   });
 
   it("shows the last start of an imported history instead of asking for it", async () => {
-    await launchOnboarding({
-      importedLogs: {
-        "2027-02-01": { periodFlag: "start" },
-        "2027-03-01": { periodFlag: "start" },
-      },
-    });
+    await launchOnboarding({ importedLogs: { "2027-02-01": START, "2027-03-01": START } });
 
     expect(screen.getByText("Mar 1, 2027")).toBeOnTheScreen();
     expect(screen.queryByText("When did your last period start?")).toBeNull();
