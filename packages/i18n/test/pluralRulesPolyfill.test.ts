@@ -10,16 +10,17 @@ const TEST_RESOURCES = {
   zh: { days_other: "{{count}}天" },
 };
 
-describe("the polyfill on an engine without Intl.PluralRules", () => {
-  const nativePluralRules = Intl.PluralRules;
+describe("the polyfill on an engine without Intl.PluralRules or Intl.Locale", () => {
+  const { PluralRules, Locale } = Intl;
 
   beforeAll(async () => {
     delete Intl.PluralRules;
+    delete Intl.Locale;
     await import("../pluralRulesPolyfill");
   });
 
   afterAll(() => {
-    Intl.PluralRules = nativePluralRules;
+    Object.assign(Intl, { PluralRules, Locale });
   });
 
   function translateDayCount(language, count) {
