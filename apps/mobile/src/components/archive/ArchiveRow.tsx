@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { getCyclePosition, MAX_CYCLE_LENGTH, type SearchResult } from "@twotide/domain";
 import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 
 import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
 import { useLocale } from "../../contexts/LocaleContext";
@@ -16,6 +16,9 @@ import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { DayLogText } from "./DayLogText";
 import { MatchText } from "./MatchText";
+
+/** In a narrower window, relative to the text size, a third column would break long words. */
+const MIN_THREE_COLUMN_WIDTH = 340;
 
 function RowCaption({ text }: { text: string | null }): ReactNode {
   if (!text) return null;
@@ -52,6 +55,13 @@ export const ArchiveRow = memo(function ArchiveRow({
     position && position.cycleDay <= MAX_CYCLE_LENGTH
       ? t(position.isPeriodDay ? "periodDay" : "cycleDay", { day: position.cycleDay })
       : null;
+  const { width, fontScale } = useWindowDimensions();
+  const hasMoodColumn = width / fontScale >= MIN_THREE_COLUMN_WIDTH;
+  const moodFace = mood && matches.length === 0 && (
+    <LabelledGraphic label={t(`moods.${mood}`)}>
+      <MoodFace mood={mood} size={36} />
+    </LabelledGraphic>
+  );
 
   function openDayLog(): void {
     Keyboard.dismiss();
@@ -67,9 +77,12 @@ export const ArchiveRow = memo(function ArchiveRow({
       )}
       <CardSegment isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
         <Touchable className="flex-row gap-3 py-3" onPress={openDayLog}>
-          <LabelledGraphic label={formatDate(date, "longWithYear")}>
-            <DateBadge date={date} color={position?.isPeriodDay ? "periodText" : "text"} />
-          </LabelledGraphic>
+          <View className="items-center gap-2">
+            <LabelledGraphic label={formatDate(date, "longWithYear")}>
+              <DateBadge date={date} color={position?.isPeriodDay ? "periodText" : "text"} />
+            </LabelledGraphic>
+            {!hasMoodColumn && moodFace}
+          </View>
           <View className="flex-1 justify-center gap-2">
             {matches.length === 0 && (
               <View>
@@ -89,11 +102,7 @@ export const ArchiveRow = memo(function ArchiveRow({
               </View>
             ))}
           </View>
-          {mood && matches.length === 0 && (
-            <LabelledGraphic label={t(`moods.${mood}`)}>
-              <MoodFace mood={mood} size={36} />
-            </LabelledGraphic>
-          )}
+          {hasMoodColumn && moodFace}
         </Touchable>
       </CardSegment>
     </>

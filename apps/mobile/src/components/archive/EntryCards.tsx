@@ -48,7 +48,7 @@ export function EntryCards(): ReactNode {
         subtitle={
           cycleCount > 0
             ? t("cycleHistory.count", { count: cycleCount })
-            : t("cycle:history.emptyTitle")
+            : t("cycleHistory.description")
         }
         onPress={() => navigation.navigate("CycleHistory")}
       />

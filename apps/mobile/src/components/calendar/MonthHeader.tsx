@@ -29,7 +29,8 @@ export function MonthHeader({ monthNavigation }: { monthNavigation: MonthNavigat
   const monthName = formatDate(firstDate, hasTodayButton && isNarrow ? "monthShort" : "month");
 
   return (
-    <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-1 pt-2 pl-1">
+    // Yoga mirrors the vertical padding of a wrap-reverse row, so this uses a margin.
+    <View className="mt-2 flex-row flex-wrap-reverse items-center justify-end gap-x-1 pl-1">
       <Touchable
         aria-label={t("chooseMonth", { month: formatDate(firstDate, "monthWithYear") })}
         aria-live="polite"

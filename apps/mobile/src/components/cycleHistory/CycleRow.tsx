@@ -14,7 +14,10 @@ type CycleRowProps = { entry: CycleHistoryEntry; maxLength: number; onPress: () 
 export function CycleRow({ entry, maxLength, onPress }: CycleRowProps): ReactNode {
   const { t } = useTranslation("cycle");
   const { datesLabel, lengthLabel } = useCycleLabels(entry);
-  const periodLabel = t("history.periodLength", { count: entry.cycle.periodLength });
+  const { endDate, periodLength } = entry.cycle;
+  const periodLabel = t(endDate ? "history.periodLength" : "history.loggedPeriodDays", {
+    count: periodLength,
+  });
   const labelParts = [
     datesLabel,
     lengthLabel,

@@ -2,9 +2,15 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { openTab, pressButton, pressLabel, restartApp } from "../../../../test/launchApp";
 import { START } from "../../../../test/testApi";
-import { createStarts, getDay, launchOnTab } from "../../calendar/test/calendarHelpers";
+import {
+  createStarts,
+  getDay,
+  launchOnTab,
+  MARCH_PERIOD,
+} from "../../calendar/test/calendarHelpers";
 
 const QUESTION = "Did you miss logging a period?";
+const PERIOD_LABEL = /, (Period of \d+ days|1 period day logged)/;
 
 async function launchHistory(options) {
   const launch = await launchOnTab("Archive", options);
@@ -14,8 +20,8 @@ async function launchHistory(options) {
 
 function listCycleLabels() {
   return screen
-    .getAllByLabelText(/, Period of/)
-    .map((row) => row.props.accessibilityLabel.replace(/, Period of \d+ days?/, ""));
+    .getAllByLabelText(PERIOD_LABEL)
+    .map((row) => row.props.accessibilityLabel.replace(PERIOD_LABEL, ""));
 }
 
 describe("cycle history", () => {
@@ -29,6 +35,18 @@ describe("cycle history", () => {
       "Oct 16 – Oct 30, 15 days",
       "Oct 2 – Oct 15, 14 days, Not counted",
     ]);
+  });
+
+  it("gives the length of an ended period", async () => {
+    await launchHistory({ dayLogs: MARCH_PERIOD });
+
+    expect(screen.getByText("Period of 5 days")).toBeOnTheScreen();
+  });
+
+  it("gives only the logged days of a period without an End", async () => {
+    await launchHistory({ dayLogs: { "2027-03-01": START } });
+
+    expect(screen.getByText("1 period day logged")).toBeOnTheScreen();
   });
 
   it("lists two cycles after Ongoing four weeks past an unended start", async () => {

@@ -46,8 +46,8 @@ describe("without a report", () => {
 describe("finding and figures", () => {
   it.each([
     { dayLogs: HEADACHE_LOGS, finding: "You tend to log headache around day 3 of your period." },
-    { dayLogs: createStarts([30, 26]), finding: "Your recent cycles lasted 26 to 30 days." },
-    { dayLogs: createStarts([29, 29]), finding: "Your recent cycles each lasted 29 days." },
+    { dayLogs: createStarts([30, 26]), finding: "Your cycles usually last 26 to 30 days." },
+    { dayLogs: createStarts([29, 29]), finding: "Your cycles usually last 29 days." },
     { dayLogs: createStarts([90]), finding: "None of your cycles counts toward an average yet." },
   ])("leads with: $finding", async ({ dayLogs, finding }) => {
     await launchOnTab("Report", { dayLogs });
