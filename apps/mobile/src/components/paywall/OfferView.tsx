@@ -7,7 +7,6 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useSyncState } from "../../contexts/SyncContext";
 import { AppMark } from "../common/AppMark";
 import { Banner } from "../common/Banner";
-import { ErrorText } from "../common/ErrorText";
 import { Screen } from "../common/Screen";
 import { Tag } from "../common/Tag";
 import { Text } from "../common/Text";
@@ -37,11 +36,10 @@ export function OfferView({ deliveryStatus }: { deliveryStatus: DeliveryStatus }
   const { purchases } = useServices();
   const audience = useAudience();
   const isLinked = useSyncState((state) => state.link !== null);
-  const isRefused = deliveryStatus === "inUse" || deliveryStatus === "invalid";
 
   return (
     <Screen header={<OfferHeader />}>
-      <View className="gap-4 px-3 pb-1">
+      <View className="grow justify-evenly gap-4 px-3 pb-1">
         <View className="items-center gap-2.5">
           <AppMark size={64} />
           <Text role="heading" variant="title" className="text-center">
@@ -51,10 +49,9 @@ export function OfferView({ deliveryStatus }: { deliveryStatus: DeliveryStatus }
         <BenefitList />
       </View>
       {audience === "partner" && !isLinked && <Banner icon={Link} message={t("linkFirst")} />}
-      {isRefused && <ErrorText message={t(`refused.${deliveryStatus}`)} />}
       <View className="-mb-3 grow justify-between gap-1">
         {purchases ? (
-          <StoreOffer purchases={purchases} />
+          <StoreOffer purchases={purchases} deliveryStatus={deliveryStatus} />
         ) : (
           <>
             <StoreUnavailableCard />

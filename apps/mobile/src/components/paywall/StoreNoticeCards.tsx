@@ -15,7 +15,7 @@ type NoticeCardProps = PropsWithChildren<{ icon: LucideIcon; title: string; desc
 
 function NoticeCard({ icon, title, description, children }: NoticeCardProps): ReactNode {
   return (
-    <Card className="gap-2">
+    <Card className="mb-3 gap-2">
       <View className="items-center gap-1 py-2">
         <IconTile icon={icon} tone="warning" />
         <Text role="heading" variant="section" className="pt-2 text-center">

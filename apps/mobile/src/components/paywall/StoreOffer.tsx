@@ -4,18 +4,23 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { PurchaseService } from "../../services/purchaseService";
+import { ErrorText } from "../common/ErrorText";
 import { Skeleton, SkeletonBlock } from "../common/Skeleton";
 import { FooterLink, OfferFooter } from "./OfferFooter";
 import { PlanPicker } from "./PlanPicker";
 import { StoreUnreachableCard } from "./StoreNoticeCards";
+import type { DeliveryStatus } from "./usePurchaseDelivery";
 import { useStoreActions } from "./useStoreActions";
 
-export function StoreOffer({ purchases }: { purchases: PurchaseService }): ReactNode {
+type StoreOfferProps = { purchases: PurchaseService; deliveryStatus: DeliveryStatus };
+
+export function StoreOffer({ purchases, deliveryStatus }: StoreOfferProps): ReactNode {
   const { t } = useTranslation("paywall");
   const plansQuery = useQuery({ queryKey: ["storePlans"], queryFn: purchases.getPlans });
   // Cached plans can name an old price, or a trial that has been used since.
   const isCurrent = plansQuery.isFetchedAfterMount;
   const { purchase, restore } = useStoreActions(purchases);
+  const isRefused = deliveryStatus === "inUse" || deliveryStatus === "invalid";
 
   return (
     <>
@@ -24,6 +29,7 @@ export function StoreOffer({ purchases }: { purchases: PurchaseService }): React
           <Skeleton>
             <SkeletonBlock className="h-[74px] rounded-card" />
             <SkeletonBlock className="h-[74px] rounded-card" />
+            <SkeletonBlock className="mt-7 h-[52px] rounded-full" />
           </Skeleton>
         )}
         {isCurrent && plansQuery.isError && (
@@ -38,6 +44,11 @@ export function StoreOffer({ purchases }: { purchases: PurchaseService }): React
           />
         )}
       </View>
+      {isRefused && (
+        <View className="p-2">
+          <ErrorText message={t(`refused.${deliveryStatus}`)} />
+        </View>
+      )}
       <OfferFooter>
         <FooterLink
           label={t("restore.action")}
