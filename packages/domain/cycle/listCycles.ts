@@ -14,14 +14,17 @@ import { estimateFertileWindow } from "./fertileWindow";
 import { getCycleDay } from "./findCycle";
 import { listPeriods } from "./listPeriods";
 import { isPaused } from "./pause";
+import { resolveStoredStarts } from "./storedStarts";
 
 /** The part of a cycle that does not depend on the averages. */
 type MeasuredCycle = Omit<Cycle, "lastPeriodDate" | "fertileWindow">;
 
+type Exclusions = Pick<CycleSettings, "pauseRanges" | "excludedCycleStarts">;
+
 function getExclusion(
   startDate: LocalDate,
   nextStart: LocalDate,
-  { pauseRanges, excludedCycleStarts }: CycleSettings,
+  { pauseRanges, excludedCycleStarts }: Exclusions,
 ): Cycle["exclusion"] {
   const overlapsPause = pauseRanges.some(
     (pause) => pause.startDate < nextStart && (pause.endDate ?? MAX_DATE) > startDate,
@@ -33,7 +36,7 @@ function getExclusion(
 function measureCycle(
   period: Period,
   nextStart: LocalDate | undefined,
-  cycleSettings: CycleSettings,
+  exclusions: Exclusions,
 ): MeasuredCycle {
   const { startDate, endDate, lastMarkedDate } = period;
   return {
@@ -43,7 +46,7 @@ function measureCycle(
     periodLength: getCycleDay(period, lastMarkedDate),
     cycleLength: nextStart ? countDaysBetween(startDate, nextStart) : null,
     lastCycleDate: nextStart ? addDays(nextStart, -1) : null,
-    exclusion: getExclusion(startDate, nextStart ?? MAX_DATE, cycleSettings),
+    exclusion: getExclusion(startDate, nextStart ?? MAX_DATE, exclusions),
   };
 }
 
@@ -72,8 +75,13 @@ export function listCycles(
   sortedDayLogs: readonly CycleLog[],
   cycleSettings: CycleSettings,
 ): { cycles: Cycle[]; averages: CycleAverages } {
-  const measuredCycles = listPeriods(sortedDayLogs).map((period, index, periods) =>
-    measureCycle(period, periods[index + 1]?.startDate, cycleSettings),
+  const periods = listPeriods(sortedDayLogs);
+  const exclusions = {
+    pauseRanges: cycleSettings.pauseRanges,
+    excludedCycleStarts: resolveStoredStarts(cycleSettings.excludedCycleStarts, periods),
+  };
+  const measuredCycles = periods.map((period, index) =>
+    measureCycle(period, periods[index + 1]?.startDate, exclusions),
   );
   const averages = calculateAverages(measuredCycles, cycleSettings);
   const positiveTestLogs = sortedDayLogs.filter(

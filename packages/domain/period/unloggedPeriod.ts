@@ -4,6 +4,7 @@ import {
   type CycleSettings,
   listAveragedLengths,
 } from "../cycle";
+import { removeStoredStart, resolveStoredStarts } from "../cycle/storedStarts";
 import { addDays, type LocalDate } from "../date";
 
 const MIN_LENGTH_RATIO = 1.7;
@@ -30,12 +31,13 @@ export function findUnloggedPeriod(
   cycles: readonly Cycle[],
   { confirmedCycleStarts }: CycleSettings,
 ): UnloggedPeriodQuestion | null {
+  const confirmedStarts = resolveStoredStarts(confirmedCycleStarts, cycles);
   const recentCycles = cycles
     .filter(({ cycleLength, exclusion }) => cycleLength !== null && exclusion === null)
     .slice(-AVERAGED_CYCLE_COUNT);
   for (const cycle of recentCycles.reverse()) {
     const { startDate, cycleLength } = cycle;
-    if (cycleLength === null || confirmedCycleStarts.includes(startDate)) continue;
+    if (cycleLength === null || confirmedStarts.includes(startDate)) continue;
     const otherLengths = listAveragedLengths(cycles.filter((other) => other !== cycle));
     if (otherLengths.length < 2) continue;
     const lengthRatio = cycleLength / calculateMedian(otherLengths);
@@ -63,7 +65,10 @@ export function setCycleExcluded(
   startDate: LocalDate,
   isExcluded: boolean,
 ): CycleSettings {
-  const otherStarts = cycleSettings.excludedCycleStarts.filter((date) => date !== startDate);
-  if (isExcluded) return { ...cycleSettings, excludedCycleStarts: [...otherStarts, startDate] };
-  return confirmCycleLength({ ...cycleSettings, excludedCycleStarts: otherStarts }, startDate);
+  const storedStarts = cycleSettings.excludedCycleStarts;
+  if (isExcluded) {
+    return { ...cycleSettings, excludedCycleStarts: [...new Set([...storedStarts, startDate])] };
+  }
+  const excludedCycleStarts = removeStoredStart(storedStarts, startDate);
+  return confirmCycleLength({ ...cycleSettings, excludedCycleStarts }, startDate);
 }
