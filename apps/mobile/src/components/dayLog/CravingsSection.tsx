@@ -22,7 +22,7 @@ export function CravingsSection({ editor }: SectionProps): ReactNode {
       icon={Cookie}
       title={t("records:categories.cravings")}
       sharingCategory="cravings"
-      date={editor.dayLog.date}
+      date={editor.date}
     >
       <ChipGroup>
         {options.map(({ craving, label, isSelected }) => (

@@ -19,7 +19,7 @@ export function DayLogForm({ date }: { date: LocalDate }): ReactNode {
   const editor = useDayLogEditor(date);
   const areHeartsShown = useDeviceSetting("areHeartsShown");
   // A section with a conflict leads the form, and stays there once the conflict is resolved.
-  const [initialConflicts] = useState(editor.dayLog.conflictingNotes);
+  const [initialConflicts] = useState(() => editor.readLatestLog().conflictingNotes);
   const areNotesFirst = initialConflicts.some(({ field }) => field === "notes");
   const isGynecologyFirst = initialConflicts.some(({ field }) => field === "gynNotes");
 

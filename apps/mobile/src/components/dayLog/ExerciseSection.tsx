@@ -13,6 +13,7 @@ import { Chip, ChipGroup } from "../common/Chip";
 import { SegmentedControl } from "../common/SegmentedControl";
 import { LogSection } from "./LogSection";
 import { StoredTextField } from "./StoredTextField";
+import { useDayLogField } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 
 const ANSWERS = ["skipped", "done"] as const;
@@ -27,7 +28,10 @@ function getAnswer(exercised: boolean | null): Answer | null {
 
 export function ExerciseSection({ editor }: SectionProps): ReactNode {
   const { t } = useTranslation(["dayLog", "records"]);
-  const { date, exercised, exerciseType, exerciseCustom } = editor.dayLog;
+  const { date } = editor;
+  const exercised = useDayLogField(date, "exercised");
+  const exerciseType = useDayLogField(date, "exerciseType");
+  const exerciseCustom = useDayLogField(date, "exerciseCustom");
   const title = t("records:categories.exercise");
 
   function toggleAnswer(answer: Answer): void {

@@ -5,12 +5,14 @@ import { View } from "react-native";
 
 import { SegmentedControl } from "../common/SegmentedControl";
 import { ControlLabel } from "./LogSection";
+import { useDayLogField } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 import { VisibilityTag } from "./VisibilityTag";
 
 export function FlowControl({ editor }: SectionProps): ReactNode {
   const { t } = useTranslation("records");
-  const { date, flow } = editor.dayLog;
+  const { date } = editor;
+  const flow = useDayLogField(date, "flow");
 
   return (
     <View className="gap-2">

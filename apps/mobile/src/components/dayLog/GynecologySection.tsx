@@ -9,13 +9,15 @@ import { RowList } from "../common/RowGroup";
 import { SwitchRow } from "../common/SwitchRow";
 import { LogSection } from "./LogSection";
 import { NotesField } from "./NotesField";
+import { useDayLogField } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 
 const TREATMENT_FLAGS = ["sawDoctor", "onMedication"] as const;
 
 export function GynecologySection({ editor }: SectionProps): ReactNode {
   const { t } = useTranslation("records");
-  const { date, gyn } = editor.dayLog;
+  const { date } = editor;
+  const gyn = useDayLogField(date, "gyn");
 
   return (
     <LogSection

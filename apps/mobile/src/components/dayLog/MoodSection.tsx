@@ -8,6 +8,7 @@ import { MoodFace } from "../common/MoodFace";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { LogSection } from "./LogSection";
+import { useDayLogField } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 
 const FOUR_COLUMN_MIN_WIDTH = 350;
@@ -15,7 +16,8 @@ const FOUR_COLUMN_MAX_FONT_SCALE = 1.3;
 
 export function MoodSection({ editor }: SectionProps): ReactNode {
   const { t } = useTranslation("records");
-  const { dayLog, saveFields } = editor;
+  const { date, saveFields } = editor;
+  const selectedMood = useDayLogField(date, "mood");
   const { width, fontScale } = useWindowDimensions();
   const hasFourColumns = width >= FOUR_COLUMN_MIN_WIDTH && fontScale <= FOUR_COLUMN_MAX_FONT_SCALE;
 
@@ -24,7 +26,7 @@ export function MoodSection({ editor }: SectionProps): ReactNode {
       icon={FaceSlightlySmiling}
       title={t("categories.mood")}
       sharingCategory="mood"
-      date={dayLog.date}
+      date={date}
     >
       <View
         role="radiogroup"
@@ -32,7 +34,7 @@ export function MoodSection({ editor }: SectionProps): ReactNode {
         className="-mx-2 flex-row flex-wrap gap-y-2.5"
       >
         {MOODS.map((mood) => {
-          const isSelected = mood === dayLog.mood;
+          const isSelected = mood === selectedMood;
           return (
             <Touchable
               key={mood}

@@ -11,6 +11,7 @@ import { ConfirmSheet } from "../common/ConfirmSheet";
 import { Text } from "../common/Text";
 import { useShowToast } from "../common/ToastProvider";
 import { createNoteChange, joinNotes } from "./noteFields";
+import { useDayLog } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 
 export function NoteConflict({
@@ -21,7 +22,8 @@ export function NoteConflict({
   const { device } = useServices();
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const excessLength = joinNotes(editor.dayLog, note).length - MAX_NOTES_LENGTH;
+  const dayLog = useDayLog(editor.date);
+  const excessLength = joinNotes(dayLog, note).length - MAX_NOTES_LENGTH;
 
   function keepBothNotes(): void {
     const text = joinNotes(editor.readLatestLog(), note);

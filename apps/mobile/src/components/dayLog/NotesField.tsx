@@ -7,13 +7,15 @@ import { CharacterCount } from "../common/CharacterCount";
 import { NoteConflict } from "./NoteConflict";
 import { createNoteChange, getNoteText, type NoteField } from "./noteFields";
 import { StoredTextField } from "./StoredTextField";
+import { useDayLog } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 
 /** The text of `field`, followed by its conflicting versions. */
 export function NotesField({ editor, field }: SectionProps & { field: NoteField }): ReactNode {
   const { t } = useTranslation("dayLog");
-  const storedText = getNoteText(editor.dayLog, field);
-  const conflictingNotes = editor.dayLog.conflictingNotes.filter((note) => note.field === field);
+  const dayLog = useDayLog(editor.date);
+  const storedText = getNoteText(dayLog, field);
+  const conflictingNotes = dayLog.conflictingNotes.filter((note) => note.field === field);
 
   return (
     <View className="gap-2">

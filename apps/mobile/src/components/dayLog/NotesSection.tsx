@@ -13,7 +13,7 @@ export function NotesSection({ editor }: SectionProps): ReactNode {
       icon={PencilLine}
       title={t("categories.notes")}
       sharingCategory="notes"
-      date={editor.dayLog.date}
+      date={editor.date}
     >
       <NotesField editor={editor} field="notes" />
     </LogSection>

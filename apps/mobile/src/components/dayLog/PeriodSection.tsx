@@ -8,12 +8,14 @@ import { Text } from "../common/Text";
 import { PeriodQuestionSheet } from "../period/PeriodQuestionSheet";
 import { FlowControl } from "./FlowControl";
 import { LogSection } from "./LogSection";
+import { useDayLogField } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 import { usePeriodSection } from "./usePeriodSection";
 
 export function PeriodSection({ editor }: SectionProps): ReactNode {
   const { t } = useTranslation(["dayLog", "records"]);
-  const { date, flow } = editor.dayLog;
+  const { date } = editor;
+  const flow = useDayLogField(date, "flow");
   const { periodDay, selectedFlag, hint, periodActions, selectFlag } = usePeriodSection(date);
   const isPeriodDay = periodDay !== null;
   const title = isPeriodDay ? t("records:periodDay", { day: periodDay }) : t("period.title");

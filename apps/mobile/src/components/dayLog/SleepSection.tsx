@@ -10,6 +10,7 @@ import { Stepper } from "../common/Stepper";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { ControlLabel, LogSection } from "./LogSection";
+import { useDayLogField } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 
 /** The first tap on either stepper button logs this value. */
@@ -18,8 +19,9 @@ const INITIAL_SLEEP_HOURS = 7;
 export function SleepSection({ editor }: SectionProps): ReactNode {
   const { t } = useTranslation(["dayLog", "records"]);
   const { formatNumber } = useLocale();
-  const { saveFields } = editor;
-  const { date, sleepHours, sleepQuality } = editor.dayLog;
+  const { date, saveFields } = editor;
+  const sleepHours = useDayLogField(date, "sleepHours");
+  const sleepQuality = useDayLogField(date, "sleepQuality");
 
   return (
     <LogSection

@@ -17,6 +17,7 @@ import { SegmentedControl } from "../common/SegmentedControl";
 import { SeverityBars } from "../common/SeverityBars";
 import { Text } from "../common/Text";
 import { ControlLabel, LogSection } from "./LogSection";
+import { useDayLogField } from "./useDayLog";
 import type { SectionProps } from "./useDayLogEditor";
 
 const SEVERITY_OPTIONS = ["none", ...SEVERITIES] as const;
@@ -50,7 +51,7 @@ function SeverityControl({ symptomId, severity, onSelect }: SeverityControlProps
 /** Each group has its own severity control, since closing one above would move the tapped chip. */
 function SymptomChips({ editor, group }: SectionProps & { group: SymptomGroup }): ReactNode {
   const { t } = useTranslation("records");
-  const { symptoms } = editor.dayLog;
+  const symptoms = useDayLogField(editor.date, "symptoms");
   const [activeSymptomId, setActiveSymptomId] = useState<SymptomId | null>(null);
 
   function rateSymptom(symptomId: SymptomId, severity: Severity | null): void {
@@ -100,7 +101,7 @@ export function SymptomsSection({ editor }: SectionProps): ReactNode {
       icon={Activity}
       title={t("categories.symptoms")}
       sharingCategory="symptoms"
-      date={editor.dayLog.date}
+      date={editor.date}
     >
       {SYMPTOM_GROUPS.map((group) => (
         <SymptomChips key={group} editor={editor} group={group} />

@@ -13,6 +13,7 @@ import { useSyncStore } from "../../contexts/SyncContext";
 import { useAppStateListener } from "../../hooks/useAppStateListener";
 import { getCravingLabel } from "../../utils/recordLabels";
 import { useShowToast } from "../common/ToastProvider";
+import { useDayLogField } from "./useDayLog";
 import type { DayLogEditor } from "./useDayLogEditor";
 
 const RECENT_DAY_COUNT = 90;
@@ -41,13 +42,14 @@ export function useCravings(editor: DayLogEditor): Cravings {
   const { t: tRecords } = useTranslation("records");
   const syncStore = useSyncStore();
   const showToast = useShowToast();
+  const storedCravings = useDayLogField(editor.date, "cravings");
   const [isFieldOpen, setIsFieldOpen] = useState(false);
   const [cravingsBeforeTyping, setCravingsBeforeTyping] = useState<string[] | null>(null);
   const [offeredCravings, setOfferedCravings] = useState(() =>
-    listOfferedCravings(syncStore.state.getState().dayLogs, editor.dayLog.date),
+    listOfferedCravings(syncStore.state.getState().dayLogs, editor.date),
   );
 
-  const selectedCravings = cravingsBeforeTyping ?? editor.dayLog.cravings;
+  const selectedCravings = cravingsBeforeTyping ?? storedCravings;
   const visibleCravings = [...new Set([...offeredCravings, ...selectedCravings])];
   const options = visibleCravings.map((craving) => ({
     craving,

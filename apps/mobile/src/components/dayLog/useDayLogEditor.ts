@@ -11,12 +11,11 @@ import { useCallback, useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { useSyncStore } from "../../contexts/SyncContext";
 import { createThrottle } from "./createThrottle";
-import { useDayLog } from "./useDayLog";
 
 const TEXT_SAVE_INTERVAL_MS = 500;
 
 export type DayLogEditor = {
-  dayLog: DayLog;
+  date: LocalDate;
   /** Stores a tap, after any buffered text. */
   saveFields: (changedFields: ChangedFields) => void;
   /**
@@ -25,7 +24,7 @@ export type DayLogEditor = {
    */
   saveText: (fieldId: string, getChangedFields: () => ChangedFields) => void;
   flushText: () => void;
-  /** Flushes the buffered text, which `dayLog` lacks, and returns the resulting log. */
+  /** Flushes the buffered text and returns the resulting log. */
   readLatestLog: () => DayLog;
 };
 
@@ -38,7 +37,6 @@ export type SectionProps = { editor: DayLogEditor };
 export function useDayLogEditor(date: LocalDate): DayLogEditor {
   const { device } = useServices();
   const syncStore = useSyncStore();
-  const dayLog = useDayLog(date);
   const [{ scheduleTask, flushTasks: flushText }] = useState(() =>
     createThrottle(TEXT_SAVE_INTERVAL_MS),
   );
@@ -66,7 +64,7 @@ export function useDayLogEditor(date: LocalDate): DayLogEditor {
   );
 
   return {
-    dayLog,
+    date,
     saveText: (fieldId, getChangedFields) =>
       scheduleTask(fieldId, () => storeFields(getChangedFields())),
     flushText,
