@@ -6,7 +6,7 @@ import DropletOff from "lucide-react-native/icons/droplet-off";
 import WavesHorizontal from "lucide-react-native/icons/waves-horizontal";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { getToday, useToday } from "../../contexts/ClockContext";
 import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
@@ -22,9 +22,12 @@ const BUTTONS: { action: PeriodAction; icon: LucideIcon }[] = [
   { action: "end", icon: DropletOff },
 ];
 
+const ICON_MIN_SCREEN_WIDTH = 350;
+
 export function PeriodButtons(): ReactNode {
   const { t } = useTranslation("records");
   const { clock } = useServices();
+  const hasRoomForIcons = useWindowDimensions().width >= ICON_MIN_SCREEN_WIDTH;
   const periodActions = usePeriodActions();
   const { loggedActions, suggestedAction } = getPeriodButtonState({
     sortedDayLogs: useSyncState((state) => state.dayLogs),
@@ -37,12 +40,13 @@ export function PeriodButtons(): ReactNode {
       {BUTTONS.map(({ action, icon }) => {
         const isLogged = loggedActions.includes(action);
         const unloggedVariant = action === suggestedAction ? "period" : "periodSoft";
+        const unloggedIcon = hasRoomForIcons ? icon : undefined;
         return (
           <Button
             key={action}
             size="compact"
             variant={isLogged ? "periodOutline" : unloggedVariant}
-            icon={isLogged ? Check : icon}
+            icon={isLogged ? Check : unloggedIcon}
             label={t(`periodFlags.${action}`)}
             isSelected={isLogged}
             className="!px-1 min-w-[28%] grow"
