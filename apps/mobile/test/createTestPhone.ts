@@ -95,7 +95,7 @@ export function createTestPhone({
     },
     /** Requests that start with `route` wait until the returned function is called. */
     pauseRequests: (route) => {
-      let resumeRequests;
+      let resumeRequests = null;
       const resumption = new Promise((resolve) => {
         resumeRequests = resolve;
       });
