@@ -35,7 +35,7 @@ export function SharedDayHeadline({ sharedDay }: { sharedDay: SharedDay }): Reac
       ) : (
         <TideIllustration icon={isPeriod ? Droplet : Sun} size={PICTURE_SIZE} />
       )}
-      <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+      <View className="max-w-full grow" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
         <Text role="heading" variant="headline">
           {headline}
         </Text>

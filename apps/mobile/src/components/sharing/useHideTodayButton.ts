@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../contexts/ServicesContext";
@@ -9,6 +9,8 @@ import { useUpdateDeviceSettings } from "../../hooks/useUpdateDeviceSettings";
 import { useShowToast } from "../common/ToastProvider";
 import { type HideStatus, useHideStatus } from "./useHideStatus";
 import { useLiftRestriction } from "./useLiftRestriction";
+
+const DOUBLE_TAP_INTERVAL_MS = 700;
 
 type HideTodayButtonState = {
   partnerName: string | null;
@@ -21,7 +23,7 @@ type HideTodayButtonState = {
 
 export function useHideTodayButton(): HideTodayButtonState {
   const { t } = useTranslation("sharing");
-  const { device } = useServices();
+  const { clock, device } = useServices();
   const syncStore = useSyncStore();
   const showToast = useShowToast();
   const partnerName = useLinkedName();
@@ -29,6 +31,7 @@ export function useHideTodayButton(): HideTodayButtonState {
   const hasSeenNotice = useDeviceSetting("hasSeenHideNotice");
   const updateDeviceSettings = useUpdateDeviceSettings();
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
+  const hideTimeMsRef = useRef(0);
 
   const { liftRestriction: unhideToday, isPending: isUnhiding } = useLiftRestriction(async () => {
     await syncStore.unhideToday();
@@ -36,6 +39,7 @@ export function useHideTodayButton(): HideTodayButtonState {
   });
 
   function hideToday(): void {
+    hideTimeMsRef.current = clock.getNow().getTime();
     device.playHaptic();
     void syncStore.hideToday();
     setIsNoticeOpen(!hasSeenNotice);
@@ -47,12 +51,17 @@ export function useHideTodayButton(): HideTodayButtonState {
     showToast({ message: t("hide.pendingDescription", { name: partnerName }) });
   }
 
+  // The server can confirm a hide between the two taps of a double tap.
+  function unhideUnlessDoubleTap(): void {
+    if (clock.getNow().getTime() - hideTimeMsRef.current > DOUBLE_TAP_INTERVAL_MS) unhideToday();
+  }
+
   return {
     partnerName,
     status,
     isUnhiding,
     isNoticeOpen,
-    handlePress: { shared: hideToday, pending: retryHide, hidden: unhideToday }[status],
+    handlePress: { shared: hideToday, pending: retryHide, hidden: unhideUnlessDoubleTap }[status],
     closeNotice: () => {
       setIsNoticeOpen(false);
       updateDeviceSettings({ hasSeenHideNotice: true });

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { launchSignedIn, openTab, pressButton, pressControl } from "../../../../test/launchApp";
 import { createAccounts, TODAY } from "../../../../test/testApi";
-import { createCouple, getSharedDay } from "../../../api/test/coupleHelpers";
+import { createCouple, getSharedDay, stallRequests } from "../../../api/test/coupleHelpers";
 
 async function openPartnerTab(couple) {
   const phone = await launchSignedIn(couple.tracker, {
@@ -110,9 +110,21 @@ describe("Hide today", () => {
     expect(await getSharedDay(partner)).toBeNull();
   });
 
-  it("shares the day again on a tap of Hidden", async () => {
-    const { partner } = await openPartnerTab(await createCouple({ mood: "good" }));
+  it("stays on after a double tap", async () => {
+    const { phone } = await openPartnerTab(await createCouple());
     await pressButton("Hide today");
+    await screen.findByText("Hidden");
+    stallRequests(phone, "PUT /sharing");
+
+    await pressButton("Hidden");
+
+    expect(screen.getByLabelText("Hidden")).not.toBeBusy();
+  });
+
+  it("shares the day again on a later tap of Hidden", async () => {
+    const { partner, phone } = await openPartnerTab(await createCouple({ mood: "good" }));
+    await pressButton("Hide today");
+    phone.now = `${TODAY}T12:00:05.000Z`;
 
     await pressButton("Hidden");
 
