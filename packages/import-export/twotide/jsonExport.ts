@@ -50,7 +50,7 @@ export function createJsonExport({
     anniversaries,
     dayLogs: dayLogs.filter((dayLog) => !isDayLogEmpty(dayLog)),
   };
-  // An import takes a literal U+FFFD for a decoding failure, so one in user text is escaped.
+  // `decodeImportFile` replaces a literal U+FFFD, so one in user text is escaped.
   return `${JSON.stringify(file, null, 2).replaceAll("\uFFFD", "\\ufffd")}\n`;
 }
 

@@ -37,7 +37,7 @@ function SectionHeading({ section, legend }: SectionHeadingProps): ReactNode {
                 <Swatch className="bg-period" />
               </LegendItem>
               <LegendItem label={legend.other}>
-                <Swatch className="bg-accent opacity-40" />
+                <Swatch className="bg-accent opacity-30" />
               </LegendItem>
             </Legend>
           )}

@@ -22,7 +22,7 @@ export function SummaryRowView({ title, detail, value, bar, userText }: SummaryR
             />
           )}
           <View
-            className="shrink rounded-full bg-accent opacity-40"
+            className="shrink rounded-full bg-accent opacity-30"
             style={{ width: `${bar.otherRatio * 100}%` }}
           />
         </View>

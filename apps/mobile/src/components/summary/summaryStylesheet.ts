@@ -48,7 +48,7 @@ p + .user-text { color: ${colors.textMuted}; }
 .bar { display: flex; height: 6pt; margin: 4pt 0 0 8pt; }
 .swatch { display: inline-block; width: 6pt; height: 6pt; margin: 0 3pt 0 8pt; border-radius: 3pt; }
 .period { background: ${colors.period}; }
-.other { background: ${colors.accent}; opacity: 0.4; }
+.other { background: ${colors.accent}; opacity: 0.3; }
 
-footer { margin-top: 12pt; break-inside: avoid; }
+footer { margin-top: 12pt; break-before: avoid; break-inside: avoid; }
 `;
