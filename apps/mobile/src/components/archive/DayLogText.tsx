@@ -48,7 +48,7 @@ export function DayLogText({ dayLog }: { dayLog: DayLog }): ReactNode {
   }
   return (
     <>
-      {entries ? <Text numberOfLines={3}>{entries}</Text> : null}
+      {entries ? <Text>{entries}</Text> : null}
       {notes ? (
         <Text numberOfLines={2} color={entries ? "textMuted" : "text"}>
           {notes}
