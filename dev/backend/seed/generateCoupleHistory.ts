@@ -80,8 +80,9 @@ export function generateCoupleHistory(today: LocalDate): DayLog[] {
   return dayLogs.map((dayLog) => {
     const currentCycleDay = TODAY_CYCLE_DAY - countDaysBetween(dayLog.date, today);
     const previousCycleDay = currentCycleDay + PREVIOUS_CYCLE_LENGTH;
-    if (currentCycleDay >= 1)
+    if (currentCycleDay >= 1) {
       return applyFixedFields(dayLog, CURRENT_CYCLE_FIELDS[currentCycleDay]);
+    }
     if (previousCycleDay < 1) return dayLog;
     return applyFixedFields(limitSymptomsToMild(dayLog), PREVIOUS_CYCLE_FIELDS[previousCycleDay]);
   });

@@ -37,8 +37,9 @@ async function refundSendLimits(
   { repositories }: AppDependencies,
   emailHash: string,
 ): Promise<void> {
-  for (const { name } of SEND_LIMITS)
+  for (const { name } of SEND_LIMITS) {
     await repositories.rateLimit.decrementCounter(emailHash, name);
+  }
 }
 
 /** Never reads the accounts, so neither the answer nor its timing shows whether one exists. */

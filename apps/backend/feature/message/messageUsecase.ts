@@ -67,8 +67,9 @@ export async function sendMessage(
     },
   );
 
-  if (message.senderId !== user.id)
+  if (message.senderId !== user.id) {
     throw new AppError("id_conflict", "id: used by a message of another sender");
+  }
   // Not awaited, so a slow push service cannot delay the response.
   if (recipient) void notifyRecipient(dependencies, recipient);
   return toMessage(message);

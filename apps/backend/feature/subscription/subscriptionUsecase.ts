@@ -43,8 +43,9 @@ export async function submitReceipt(
   receipt: PurchaseReceipt,
 ): Promise<Entitlement> {
   const { repositories, purchaseVerifier } = dependencies;
-  if (!purchaseVerifier)
+  if (!purchaseVerifier) {
     throw new AppError("invalid_receipt", "receipt: this server cannot verify purchases");
+  }
   const purchase = await callExternalService("store", () =>
     purchaseVerifier.verifyReceipt(receipt),
   );

@@ -54,8 +54,9 @@ export function createIdTokenVerifier(options: {
       const claims = claimsSchema.safeParse(payload).data;
       return claims?.nonce === nonceHash ? claims : null;
     } catch (error) {
-      if (error instanceof errors.JOSEError && !KEY_SET_ERROR_CODES.includes(error.code))
+      if (error instanceof errors.JOSEError && !KEY_SET_ERROR_CODES.includes(error.code)) {
         return null;
+      }
       throw error;
     }
   };

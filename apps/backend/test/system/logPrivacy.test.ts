@@ -12,8 +12,9 @@ const REQUEST_VALUES = [REQUEST_TEXT, TODAY, "@", "overwhelmed", "migraine", "va
 
 async function alterEveryTable(databaseUrl, action) {
   await runWithClient(databaseUrl, async (client) => {
-    for (const table of Object.values(schema))
+    for (const table of Object.values(schema)) {
       await client.query(`alter table ${getTableName(table)} ${action}`);
+    }
   });
 }
 

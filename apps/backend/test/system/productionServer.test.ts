@@ -39,6 +39,23 @@ it.for([
   expect(await tracker.getAccount()).toHaveProperty("entitlement.source", "signupTrial");
 });
 
+it("unlocks both partners after the operator's grant command", async ({
+  startServer,
+  databaseUrl,
+}) => {
+  const server = await startServer();
+  const { tracker, partner } = await server.createLinkedCouple();
+
+  const { exitCode } = startNodeProcess(
+    "apps/backend/grantSubscription.ts",
+    { DATABASE_URL: databaseUrl },
+    [tracker.user.email, "yearly"],
+  );
+
+  expect(await exitCode).toBe(0);
+  expect(await partner.getAccount()).toHaveProperty("entitlement.source", "linkedSubscription");
+});
+
 it("has none of the dev routes", async ({ startServer }) => {
   const server = await startServer();
 

@@ -97,10 +97,12 @@ async function createCoupleWithHistory(server) {
   server.clock.setNow(HIDDEN_DATE);
   await tracker.putSharing({ hideDate: HIDDEN_DATE, timeZone: "UTC" });
   server.clock.setNow(NOW);
-  for (const date of [PREVIOUS_START, CURRENT_START])
+  for (const date of [PREVIOUS_START, CURRENT_START]) {
     await tracker.putDayLog(date, { periodFlag: "start" });
-  for (const date of HEADACHE_DATES)
+  }
+  for (const date of HEADACHE_DATES) {
     await tracker.putDayLog(date, { symptoms: { headache: "severe" } });
+  }
 
   async function writeChanges(changes) {
     server.clock.advanceTime(1000);
