@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { OAUTH_APP_REDIRECT_URL } from "@twotide/contracts";
 import { LANGUAGES } from "@twotide/domain";
 
 const PROJECT_DIRECTORY = path.join(__dirname, "..");
@@ -120,6 +121,14 @@ it("has a different Face ID text for each language", () => {
 
 it("has the entitlement for Sign in with Apple", () => {
   expect(ios.entitlements["com.apple.developer.applesignin"]).toEqual(["Default"]);
+});
+
+it("registers the scheme through which Android's browser sign-in returns", () => {
+  const [expectedScheme] = OAUTH_APP_REDIRECT_URL.split(":");
+
+  const intentData = application.activity[0]["intent-filter"].flatMap((filter) => filter.data);
+
+  expect(intentData).toContainEqual({ $: { "android:scheme": expectedScheme } });
 });
 
 it("refuses unencrypted connections to the internet", () => {
