@@ -34,7 +34,10 @@ export function waitUntilStored(phone, text) {
   return waitFor(() => expect(phone.getStoredText()).toContain(text));
 }
 
-/** Waits for the enabled control with this role and accessible name, then presses it. */
+/**
+ * Waits for the enabled control with this role and accessible name, then presses it. Like the other
+ * press helpers, it also awaits a promise that the control's handler returns.
+ */
 export async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }

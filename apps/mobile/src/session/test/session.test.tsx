@@ -91,7 +91,9 @@ it("offers a retry when the account cannot be downloaded after sign-in", async (
 
 it("stays signed in when a proxy answers 401", async () => {
   const { phone } = await launchWithLoggedMood();
-  phone.services.http.sendRequest = async () => ({ status: 401, body: "<html>Log in</html>" });
+  jest
+    .spyOn(phone.services.http, "sendRequest")
+    .mockResolvedValue({ status: 401, body: "<html>Log in</html>" });
 
   await pressLabel("Start");
 

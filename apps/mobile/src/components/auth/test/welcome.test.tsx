@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { createTestPhone } from "../../../../test/createTestPhone";
@@ -106,7 +106,7 @@ describe("provider sign-in", () => {
   it("starts signup when the sign-in completes while the terms are open", async () => {
     const phone = await launchWithIdentity();
     const resumeRequests = phone.pauseRequests("POST /auth/oauth");
-    await pressButton("Continue with Google");
+    fireEvent.press(await screen.findByText("Continue with Google"));
     await pressControl("link", "Terms of use");
 
     resumeRequests();
