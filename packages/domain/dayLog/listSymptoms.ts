@@ -3,16 +3,16 @@ import type { DayLog } from "./dayLogSchema";
 
 export type RatedSymptom = { symptomId: SymptomId; severity: Severity };
 
+function compareSymptoms(left: RatedSymptom, right: RatedSymptom): number {
+  return (
+    SEVERITIES.indexOf(right.severity) - SEVERITIES.indexOf(left.severity) ||
+    SYMPTOM_IDS.indexOf(left.symptomId) - SYMPTOM_IDS.indexOf(right.symptomId)
+  );
+}
+
 /** Sorts by descending severity, then in `SYMPTOM_IDS` order. The first entry is the top symptom. */
 export function listSymptoms(symptoms: DayLog["symptoms"]): RatedSymptom[] {
-  const ratedSymptoms: RatedSymptom[] = [];
-  // Reading an absent key is several times slower than scanning the few that are present.
-  const loggedIds = Object.keys(symptoms);
-  for (const symptomId of SYMPTOM_IDS) {
-    const severity = loggedIds.includes(symptomId) && symptoms[symptomId];
-    if (severity) ratedSymptoms.push({ symptomId, severity });
-  }
-  return ratedSymptoms.sort(
-    (left, right) => SEVERITIES.indexOf(right.severity) - SEVERITIES.indexOf(left.severity),
-  );
+  return (Object.entries(symptoms) as [SymptomId, Severity][])
+    .map(([symptomId, severity]) => ({ symptomId, severity }))
+    .sort(compareSymptoms);
 }
