@@ -1,4 +1,5 @@
 import type { DayLog } from "../dayLog";
+import { createTermFilter } from "./createTermFilter";
 import {
   listSearchEntries,
   SEARCH_CATEGORIES,
@@ -28,34 +29,16 @@ export type SearchRequest = {
 /** `results` is newest first. The scan stops at `limit`; raise it to load more. */
 export type LogSearch = (request: SearchRequest) => { results: SearchResult[]; hasMore: boolean };
 
-type IndexedCategory = { category: SearchCategory; entries: SearchEntry[]; normalizedText: string };
+type CategoryEntries = { category: SearchCategory; entries: SearchEntry[] };
 
-function indexDayLog(
-  dayLog: DayLog,
-  labels: SearchLabels,
-  normalizeEntry: (text: string) => string,
-): IndexedCategory[] {
-  const indexedCategories: IndexedCategory[] = [];
-  for (const category of SEARCH_CATEGORIES) {
-    const entries = listSearchEntries(dayLog, category, labels);
-    if (entries.length === 0) continue;
-    const normalizedText = entries.map(({ text }) => normalizeEntry(text)).join("\n");
-    indexedCategories.push({ category, entries, normalizedText });
-  }
-  return indexedCategories;
-}
-
-function highlightEntries({ category, entries }: IndexedCategory, terms: string[]): SearchMatch {
+function highlightEntries({ category, entries }: CategoryEntries, terms: string[]): SearchMatch {
   const highlightedEntries = entries
     .map((entry) => ({ ...entry, ranges: findMatchRanges(entry.text, terms) }))
     .sort((left, right) => Math.sign(right.ranges.length) - Math.sign(left.ranges.length));
   return { category, entries: highlightedEntries };
 }
 
-/**
- * Create one per language and reuse it. A log is indexed when a scan first reaches it and is cached
- * by object identity, so an edit re-indexes one day.
- */
+/** Create one per language and reuse it: it caches the labels and each normalized text. */
 export function createLogSearch(labels: SearchLabels): LogSearch {
   const cachedLabels: SearchLabels = {
     getSymptomLabel: memoizeByKey(labels.getSymptomLabel),
@@ -64,23 +47,33 @@ export function createLogSearch(labels: SearchLabels): LogSearch {
     getExerciseLabel: memoizeByKey(labels.getExerciseLabel),
   };
   const normalizeEntry = memoizeByKey(normalizeText);
-  const getIndex = memoizeByKey(
-    (dayLog: DayLog) => indexDayLog(dayLog, cachedLabels, normalizeEntry),
-    new WeakMap<DayLog, IndexedCategory[]>(),
-  );
 
-  return ({ sortedDayLogs, query, category, limit }) => {
+  function containsTerm(text: string, term: string): boolean {
+    return normalizeEntry(text).includes(term);
+  }
+
+  function isMatch({ entries }: CategoryEntries, terms: string[]): boolean {
+    if (entries.length === 0) return false;
+    return terms.every((term) => entries.some(({ text }) => containsTerm(text, term)));
+  }
+
+  return ({ sortedDayLogs, query, category: selectedCategory, limit }) => {
+    const categories = selectedCategory === null ? SEARCH_CATEGORIES : [selectedCategory];
     const terms = normalizeText(query).match(/\S+/g) ?? [];
-    function isMatch(indexed: IndexedCategory): boolean {
-      if (category !== null && category !== indexed.category) return false;
-      return terms.every((term) => indexed.normalizedText.includes(term));
-    }
+    const termFilters = terms.map((term) =>
+      createTermFilter((text) => containsTerm(text, term), cachedLabels),
+    );
 
     const results: SearchResult[] = [];
     for (let index = sortedDayLogs.length - 1; index >= 0; index--) {
       const dayLog = sortedDayLogs[index];
-      if (!dayLog) continue;
-      const matches = getIndex(dayLog).filter(isMatch);
+      if (!dayLog || !termFilters.every((hasTerm) => hasTerm(dayLog))) continue;
+      const matches = categories
+        .map((category) => ({
+          category,
+          entries: listSearchEntries(dayLog, category, cachedLabels),
+        }))
+        .filter((candidate) => isMatch(candidate, terms));
       if (matches.length === 0) continue;
       if (results.length >= limit) return { results, hasMore: true };
       results.push({ dayLog, matches: matches.map((match) => highlightEntries(match, terms)) });

@@ -30,6 +30,18 @@ export type SearchLabels = {
 /** A label or typed text. Only a symptom has `severity`. */
 export type SearchEntry = { text: string; severity?: Severity };
 
+export function getCravingText(craving: string, labels: SearchLabels): string {
+  return isSuggestedCraving(craving) ? labels.getCravingLabel(craving) : craving;
+}
+
+export function getExerciseText(
+  { exerciseType, exerciseCustom }: DayLog,
+  labels: SearchLabels,
+): string {
+  const isBuiltIn = exerciseType !== null && exerciseType !== "custom";
+  return isBuiltIn ? labels.getExerciseLabel(exerciseType) : (exerciseCustom ?? "");
+}
+
 function createEntries(texts: string[]): SearchEntry[] {
   return texts.filter((text) => text !== "").map((text) => ({ text }));
 }
@@ -39,7 +51,7 @@ export function listSearchEntries(
   category: SearchCategory,
   labels: SearchLabels,
 ): SearchEntry[] {
-  const { gyn, cravings, exerciseType, exerciseCustom } = dayLog;
+  const { gyn, cravings } = dayLog;
   switch (category) {
     case "symptoms":
       return listSymptoms(dayLog.symptoms).map(({ symptomId, severity }) => ({
@@ -54,14 +66,8 @@ export function listSearchEntries(
     case "notes":
       return createEntries([dayLog.notes]);
     case "cravings":
-      return createEntries(
-        cravings.map((text) => (isSuggestedCraving(text) ? labels.getCravingLabel(text) : text)),
-      );
-    case "exercise": {
-      const isBuiltIn = exerciseType !== null && exerciseType !== "custom";
-      return createEntries([
-        isBuiltIn ? labels.getExerciseLabel(exerciseType) : (exerciseCustom ?? ""),
-      ]);
-    }
+      return createEntries(cravings.map((craving) => getCravingText(craving, labels)));
+    case "exercise":
+      return createEntries([getExerciseText(dayLog, labels)]);
   }
 }

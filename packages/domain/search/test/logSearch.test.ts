@@ -22,7 +22,7 @@ const DAY_LOGS = createLogs({
 });
 
 function getLabel(id) {
-  return SPANISH_LABELS[id];
+  return SPANISH_LABELS[id] ?? "Otro";
 }
 
 const searchLogs = createLogSearch({
