@@ -70,6 +70,8 @@ export type SyncState = Account & {
  */
 export type LocalActions = {
   editDayLogs: (changes: DayLogChange[]) => Promise<void>;
+  /** Like `editDayLogs`, but loses to every edit that this device has not seen. */
+  importDayLogs: (changes: DayLogChange[]) => Promise<void>;
   updateCycleSettings: (changes: Partial<CycleSettings>) => Promise<void>;
   saveAnniversary: (anniversary: Anniversary) => Promise<void>;
   deleteAnniversary: (id: string) => Promise<void>;

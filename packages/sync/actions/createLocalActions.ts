@@ -1,4 +1,4 @@
-import { type DayLogChange, getDateInTimeZone } from "@twotide/domain";
+import { type Clock, type DayLogChange, getDateInTimeZone } from "@twotide/domain";
 
 import type { SyncContext } from "../network/syncContext";
 import { createOrigin } from "../queue/createEditQueue";
@@ -6,6 +6,9 @@ import { createEditedAt, createLogEdits } from "../queue/createLogEdits";
 import type { NewEdit, NewLogEdit, QueuedLogEdit } from "../queue/queuedEdit";
 import { intimateDaySchema, type LocalData } from "../replica/localData";
 import type { LocalActions } from "../syncStore";
+
+/** With this clock, `editedAt` is the earliest value that follows the edits seen for the day. */
+const UNIX_EPOCH_CLOCK: Clock = { getNow: () => new Date(0) };
 
 export function createLocalActions(
   { clock, replica, queue }: SyncContext,
@@ -34,6 +37,8 @@ export function createLocalActions(
       const isDeferred = queue.getFirstDeferredId() !== undefined;
       await (isDeferred ? queue.addEdits(edits) : submitEdits(edits));
     },
+    importDayLogs: async (changes) =>
+      submitEdits(createLogEdits(changes, { data: replica.getData(), clock: UNIX_EPOCH_CLOCK })),
     updateCycleSettings: (changes) => {
       settingsEditedAt = createEditedAt(replica.getData(), clock, settingsEditedAt);
       return submitEdits([{ type: "updateCycleSettings", changes, editedAt: settingsEditedAt }]);

@@ -27,7 +27,7 @@ export function useImportWrite(): ImportWrite {
     const { dayLogChanges, newAnniversaries, cycleSettingsChanges } = plan;
     for (let index = 0; index < dayLogChanges.length; index += MAX_BATCH_EDIT_COUNT) {
       setProgress(index / dayLogChanges.length);
-      await syncStore.editDayLogs(dayLogChanges.slice(index, index + MAX_BATCH_EDIT_COUNT));
+      await syncStore.importDayLogs(dayLogChanges.slice(index, index + MAX_BATCH_EDIT_COUNT));
     }
     await Promise.all(newAnniversaries.map(syncStore.saveAnniversary));
     if (cycleSettingsChanges) await syncStore.updateCycleSettings(cycleSettingsChanges);
