@@ -26,7 +26,7 @@ type AnniversaryForm = {
 };
 
 export function useAnniversaryForm(draft: AnniversaryDraft, onClose: () => void): AnniversaryForm {
-  const { t } = useTranslation("calendar");
+  const { t } = useTranslation(["calendar", "sync"]);
   const { device } = useServices();
   const syncStore = useSyncStore();
   const showToast = useShowToast();
@@ -36,6 +36,14 @@ export function useAnniversaryForm(draft: AnniversaryDraft, onClose: () => void)
   const [title, setTitle] = useState(initialTitle);
   const [date, setDate] = useState(draft.initialDate);
   const [titleError, setTitleError] = useState<string>();
+
+  async function storeAnniversary(anniversary: Anniversary): Promise<void> {
+    await syncStore.saveAnniversary(anniversary);
+    const { hasStorageFailure } = syncStore.state.getState();
+    showToast({
+      message: hasStorageFailure ? t("sync:status.storageFailure.title") : t("anniversary.saved"),
+    });
+  }
 
   return {
     title,
@@ -53,8 +61,7 @@ export function useAnniversaryForm(draft: AnniversaryDraft, onClose: () => void)
         setTitleError(t("anniversary.nameRequired"));
         return;
       }
-      void syncStore.saveAnniversary(result.data);
-      showToast({ message: t("anniversary.saved") });
+      void storeAnniversary(result.data);
       onClose();
     },
     deleteAnniversary(anniversary) {

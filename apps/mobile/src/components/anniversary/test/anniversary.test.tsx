@@ -47,6 +47,16 @@ describe("adding", () => {
     expect(getDayState("March 10")).toBe("Anniversary, First date");
   });
 
+  it("reports a failed storage write instead of success", async () => {
+    const { phone } = await launchOnTab("Calendar");
+    phone.isStorageFull = true;
+
+    await fireGesture("longPress-2027-03-10");
+    await saveWithName("First date");
+
+    expect(await screen.findByText("This phone couldn’t save")).toBeOnTheScreen();
+  });
+
   it("adds an anniversary through a day's accessibility action", async () => {
     await launchOnTab("Calendar");
 
