@@ -34,11 +34,6 @@ export function dropNextResponse(phone, route) {
   });
 }
 
-/** Requests to `route` never settle. */
-export function stallRequests(phone, route) {
-  phone.interceptRequests(route, () => new Promise(() => undefined));
-}
-
 /** Requests to `route` get no response until the returned function is called. */
 export function failRequests(phone, route) {
   return phone.interceptRequests(route, () => Promise.reject(new ApiError(null)));

@@ -8,7 +8,6 @@ import {
   createCouple,
   dropNextResponse,
   postCoachingRecord,
-  stallRequests,
 } from "../../../api/test/coupleHelpers";
 
 const CRAMPS = { symptoms: { cramps: "severe" } };
@@ -64,7 +63,7 @@ describe("the suggestion", () => {
 describe("I did this", () => {
   it("shows as done before the server responds", async () => {
     const { phone } = await launchPartner();
-    stallRequests(phone, "POST /coaching/done");
+    phone.pauseRequests("POST /coaching/done");
 
     await pressButton("I did this");
 
@@ -102,7 +101,7 @@ describe("I did this", () => {
     const { phone } = await launchPartner();
     const listSentRecords = () =>
       phone.requests.filter(({ path, body }) => path === "/coaching/done" && body);
-    stallRequests(phone, "GET /coaching/done");
+    phone.pauseRequests("GET /coaching/done");
     dropNextResponse(phone, "POST /coaching/done");
     await pressButton("I did this");
     await screen.findByText("Not sent");

@@ -12,7 +12,6 @@ import {
   createCouple,
   dropNextResponse,
   postCoachingRecord,
-  stallRequests,
 } from "../../../api/test/coupleHelpers";
 import { openTrackerThread } from "./threadHelpers";
 
@@ -85,7 +84,7 @@ describe("composer", () => {
 
 it("shows a message as sending until the server responds", async () => {
   const { phone } = await openTrackerThread(await createCouple());
-  stallRequests(phone, "POST /messages");
+  phone.pauseRequests("POST /messages");
 
   await sendText("Hello");
 

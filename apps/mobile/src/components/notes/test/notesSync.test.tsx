@@ -7,7 +7,6 @@ import {
   restartApp,
   waitUntilStored,
 } from "../../../../test/launchApp";
-import { stallRequests } from "../../../api/test/coupleHelpers";
 import { addNote, createNote, expectServerNotes, launchWithNotes, openNotes } from "./notesHelpers";
 
 function waitUntilQueueIsEmpty(phone) {
@@ -17,7 +16,7 @@ function waitUntilQueueIsEmpty(phone) {
 describe("without a cached list", () => {
   it("shows a skeleton while loading", async () => {
     const { phone } = await launchWithNotes();
-    stallRequests(phone, "GET /notes");
+    phone.pauseRequests("GET /notes");
 
     await openTab("Notes");
 
@@ -96,7 +95,7 @@ describe("offline", () => {
 describe("between an edit's confirmation and the next list response", () => {
   it("still shows a saved note", async () => {
     const { phone } = await openNotes();
-    stallRequests(phone, "GET /notes");
+    phone.pauseRequests("GET /notes");
 
     await addNote("Buy tea");
     await waitUntilQueueIsEmpty(phone);
@@ -106,7 +105,7 @@ describe("between an edit's confirmation and the next list response", () => {
 
   it("still omits a deleted note", async () => {
     const { phone } = await openNotes([createNote("Buy tea")]);
-    stallRequests(phone, "GET /notes");
+    phone.pauseRequests("GET /notes");
 
     await pressText("Buy tea");
     await pressButton("Delete note");

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { launchSignedIn, openTab, pressButton, pressControl } from "../../../../test/launchApp";
 import { createAccounts, TODAY } from "../../../../test/testApi";
-import { createCouple, getSharedDay, stallRequests } from "../../../api/test/coupleHelpers";
+import { createCouple, getSharedDay } from "../../../api/test/coupleHelpers";
 
 async function openPartnerTab(couple) {
   const phone = await launchSignedIn(couple.tracker, {
@@ -114,7 +114,7 @@ describe("Hide today", () => {
     const { phone } = await openPartnerTab(await createCouple());
     await pressButton("Hide today");
     await screen.findByText("Hidden");
-    stallRequests(phone, "PUT /sharing");
+    phone.pauseRequests("PUT /sharing");
 
     await pressButton("Hidden");
 
