@@ -1,3 +1,4 @@
 module.exports = {
-  presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }]],
+  // `lazyImports: false` evaluates modules in import order, and adds no wrapper for an import.
+  presets: [["babel-preset-expo", { jsxImportSource: "nativewind", lazyImports: false }]],
 };
