@@ -16,6 +16,7 @@ import { Text } from "../common/Text";
 import { SharedDayCard } from "../sharedDay/SharedDayCard";
 import { SharedDaySkeleton } from "../sharedDay/SharedDaySkeleton";
 import { SharedPatternAlerts } from "../sharedDay/SharedPatternAlerts";
+import { GrowOnlyView } from "./GrowOnlyView";
 
 function useCardRefreshAfterSync(): void {
   const syncStore = useSyncStore();
@@ -41,14 +42,14 @@ function PreviewContent(): ReactNode {
 
   if (query.data && !isOutdated) {
     return (
-      <>
+      <GrowOnlyView>
         {hasUnsyncedEdits && <Banner icon={Clock} message={t("preview.unsynced")} />}
         <SharedDayCard
           sharedDay={sharedDay}
           lastUpdatedAt={query.isError ? query.data.fetchedAt : undefined}
         />
         <SharedPatternAlerts sharedDay={sharedDay} date={query.data.date} />
-      </>
+      </GrowOnlyView>
     );
   }
   // Unlike `isError`, this holds during a retry, so the switches below do not move.
