@@ -7,7 +7,7 @@ import type {
 import type { Clock } from "@twotide/domain";
 import type { Logger } from "pino";
 
-import type { SubscriptionRow } from "./feature/subscription/subscriptionRepository";
+import type { SubscriptionTerm } from "./feature/subscription/subscriptionRepository";
 import type { Repositories, RunTransaction } from "./infra/database/repositories";
 
 export type Mail = { to: string; subject: string; text: string };
@@ -17,7 +17,7 @@ export type PushSender = {
   sendNotification: (token: string, title: string, body: string) => Promise<void>;
 };
 
-type VerifiedPurchase = Pick<SubscriptionRow, "plan" | "status" | "expiresAt"> & {
+type VerifiedPurchase = SubscriptionTerm & {
   /** Stays the same across renewals. */
   storeSubscriptionId: string;
 };

@@ -9,7 +9,7 @@ import { deleteExpiredRows } from "./feature/cleanup/cleanupUsecase";
 import { connectDatabase } from "./infra/database/connectDatabase";
 import { startHttpServer } from "./infra/httpServer";
 import { createIdentityProviders } from "./infra/identity/createIdentityProviders";
-import { createLogger, getLoggableFields } from "./infra/logger";
+import { createBufferedOutput, createLogger, getLoggableFields } from "./infra/logger";
 import { runCommand } from "./infra/runCommand";
 import { createSmtpMailSender } from "./infra/smtpMailSender";
 import { systemClock } from "./infra/systemClock";
@@ -26,7 +26,7 @@ async function runCleanup(dependencies: AppDependencies): Promise<void> {
 
 async function runServer(): Promise<void> {
   const config = parseConfig(serverConfigSchema, process.env);
-  const logger = createLogger();
+  const logger = createLogger(createBufferedOutput());
   const database = connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   const dependencies: AppDependencies = {
     repositories: database.repositories,
@@ -45,6 +45,7 @@ async function runServer(): Promise<void> {
   const shutdownSignal = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
   const server = await startHttpServer(createApp(dependencies), config.PORT, config.HOST);
   logger.info({ port: server.port }, "Server listening");
+  logger.flush();
   let cleanup = runCleanup(dependencies);
   const cleanupTimer = setInterval(() => {
     cleanup = runCleanup(dependencies);

@@ -1,10 +1,18 @@
-import { type DestinationStream, type Logger, pino } from "pino";
+import pino, { type DestinationStream, type Logger } from "pino";
+
+const BUFFER_BYTE_COUNT = 4096;
+const FLUSH_INTERVAL_MS = 1000;
 
 type ErrorFields = { errorName: string; errorCode?: string; constraint?: string };
 
 /** Writes JSON lines to `destination`, or to standard output. */
 export function createLogger(destination?: DestinationStream): Logger {
   return pino({ base: null }, destination);
+}
+
+/** Standard output without a system call per line. It flushes on exit, though not on SIGKILL. */
+export function createBufferedOutput(): DestinationStream {
+  return pino.destination({ minLength: BUFFER_BYTE_COUNT, periodicFlush: FLUSH_INTERVAL_MS });
 }
 
 /**

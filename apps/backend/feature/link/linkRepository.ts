@@ -5,7 +5,7 @@ import { alias } from "drizzle-orm/pg-core";
 import type { QueryExecutor } from "../../infra/database/queryExecutor";
 import type { UserRow } from "../account/accountRepository";
 import type { SharedDayRow } from "../sharing/sharedDayRepository";
-import type { SubscriptionRow } from "../subscription/subscriptionRepository";
+import type { SubscriptionTerm } from "../subscription/subscriptionRepository";
 
 type LinkRow = typeof links.$inferSelect;
 type Member = Pick<UserRow, "id" | "displayName">;
@@ -16,9 +16,9 @@ export type ActiveLink = {
   linkedAt: string;
   tracker: Member & Pick<UserRow, "timeZone" | "trialEndsAt">;
   partner: Member;
-  trackerSubscription: SubscriptionRow | null;
-  partnerSubscription: SubscriptionRow | null;
-  sharedDay: SharedDayRow | null;
+  trackerSubscription: SubscriptionTerm | null;
+  partnerSubscription: SubscriptionTerm | null;
+  sharedDay: Pick<SharedDayRow, "date" | "fields"> | null;
 };
 
 export type LinkRepository = {
@@ -53,9 +53,17 @@ export function createLinkRepository(database: QueryExecutor): LinkRepository {
         trialEndsAt: tracker.trialEndsAt,
       },
       partner: { id: partner.id, displayName: partner.displayName },
-      trackerSubscription,
-      partnerSubscription,
-      sharedDay: sharedDays,
+      trackerSubscription: {
+        plan: trackerSubscription.plan,
+        status: trackerSubscription.status,
+        expiresAt: trackerSubscription.expiresAt,
+      },
+      partnerSubscription: {
+        plan: partnerSubscription.plan,
+        status: partnerSubscription.status,
+        expiresAt: partnerSubscription.expiresAt,
+      },
+      sharedDay: { date: sharedDays.date, fields: sharedDays.fields },
     })
     .from(links)
     .innerJoin(tracker, eq(tracker.id, links.trackerId))

@@ -3,9 +3,9 @@ import { type Entitlement, resolveEntitlement, type Subscription } from "@twotid
 import type { AppDependencies } from "../../dependencies";
 import type { UserRow } from "../account/accountRepository";
 import type { ActiveLink } from "../link/linkRepository";
-import type { SubscriptionRow } from "./subscriptionRepository";
+import type { SubscriptionTerm } from "./subscriptionRepository";
 
-function toSubscription(row: SubscriptionRow | null | undefined): Subscription | null {
+function toSubscription(row: SubscriptionTerm | null | undefined): Subscription | null {
   if (!row) return null;
   return { plan: row.plan, status: row.status, expiresAt: row.expiresAt.toISOString() };
 }

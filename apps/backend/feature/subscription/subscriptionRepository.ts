@@ -5,6 +5,7 @@ import { and, eq } from "drizzle-orm";
 import type { QueryExecutor } from "../../infra/database/queryExecutor";
 
 export type SubscriptionRow = typeof subscriptions.$inferSelect;
+export type SubscriptionTerm = Pick<SubscriptionRow, "plan" | "status" | "expiresAt">;
 
 export type SubscriptionRepository = {
   findSubscription: (ownerId: string) => Promise<SubscriptionRow | undefined>;

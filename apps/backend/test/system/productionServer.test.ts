@@ -64,6 +64,16 @@ it("has none of the dev routes", async ({ startServer }) => {
   }
 });
 
+it("writes its buffered log lines before it exits", async ({ startServer }) => {
+  const server = await startServer();
+  await fetch(`${server.url}/health`);
+
+  server.child.kill("SIGTERM");
+  await server.exitCode;
+
+  expect(server.getOutput()).toMatch(/GET \/health.*Server stopped/s);
+});
+
 it("finishes a request in progress before it exits on SIGTERM", async ({
   startServer,
   databaseUrl,
