@@ -9,6 +9,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { ANIMATION_DURATION_MS, SCRIM_COLOR } from "../../theme/tokens";
 import { Overlay } from "./Overlay";
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
+import { useDismissToastOnMount } from "./ToastProvider";
 
 const MIN_SCRIM_HEIGHT = 44;
 
@@ -68,6 +69,9 @@ function SheetDialog({ onClose, ...panelProps }: SheetPanelProps): ReactNode {
 
 /** Open while mounted. The scrim, a downward drag and Android's back button call `onClose`. */
 export function BottomSheet(props: SheetPanelProps): ReactNode {
+  // An earlier toast would cover the sheet's content.
+  useDismissToastOnMount();
+
   // This runs before the panel mounts, so a field in the panel keeps its `autoFocus`.
   useLayoutEffect(() => {
     Keyboard.dismiss();

@@ -1,15 +1,22 @@
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from "react";
 import { AccessibilityInfo } from "react-native";
 
 import { useRequiredContext } from "../../contexts/useRequiredContext";
 import { type Toast, ToastView } from "./ToastView";
 
 const TOAST_DURATION_MS = 4000;
-const UNDO_TOAST_DURATION_MS = 8000;
+export const UNDO_TOAST_DURATION_MS = 8000;
 
-type ShowToast = (toast: Toast) => void;
+type SetToast = (toast: Toast | null) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+const ToastContext = createContext<SetToast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -37,6 +44,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function useShowToast(): ShowToast {
+export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ToastContext, "ToastContext");
+}
+
+export function useDismissToastOnMount(): void {
+  const setToast = useRequiredContext(ToastContext, "ToastContext");
+  useLayoutEffect(() => setToast(null), [setToast]);
 }

@@ -1,7 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { launchApp, pressButton } from "../../../../test/launchApp";
+import { launchApp, pressButton, pressLabel } from "../../../../test/launchApp";
+import { launchTracker } from "../../../../test/launchTracker";
 
 async function openLanguageSheet() {
   const phone = await launchApp();
@@ -38,4 +39,14 @@ it("stays open after a short drag", async () => {
   await dragHandle(30);
 
   expect(screen.getByText("Español")).toBeOnTheScreen();
+});
+
+it("dismisses an earlier toast, which would cover its content", async () => {
+  await launchTracker();
+  await pressLabel("Start");
+  await screen.findByText("Period start logged");
+
+  await pressLabel(/^Period Day 1,/);
+
+  expect(screen.queryByText("Period start logged", { includeHiddenElements: true })).toBeNull();
 });
