@@ -10,9 +10,10 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCycleAnalysis } from "../../contexts/CycleAnalysisContext";
+import { useServices } from "../../contexts/ServicesContext";
 import { useSyncState } from "../../contexts/SyncContext";
 import { useSaveLogChanges } from "../../hooks/useSaveLogChanges";
-import { useShowToast } from "../common/ToastProvider";
+import { UNDO_TOAST_DURATION_MS, useShowToast } from "../common/ToastProvider";
 
 type PeriodQuestion = Extract<PeriodPlan, { kind: "askSameOrNew" | "askStartDate" }> & {
   /** The tap that raised the question. */
@@ -31,19 +32,25 @@ export type PeriodActions = {
 /** Stores a period tap with an Undo toast, or holds the question that it raises. */
 export function usePeriodActions(): PeriodActions {
   const { t } = useTranslation("home");
+  const { clock } = useServices();
   const saveLogChanges = useSaveLogChanges();
   const showToast = useShowToast();
   const sortedDayLogs = useSyncState((state) => state.dayLogs);
   const analysis = useCycleAnalysis();
   const [question, setQuestion] = useState<PeriodQuestion | null>(null);
-  const lastSavedActionRef = useRef<PeriodFlag | null>(null);
+  const lastSaveRef = useRef<{ action: PeriodFlag; timeMs: number } | null>(null);
+
+  function isUndoOffered(action: PeriodFlag): boolean {
+    if (lastSaveRef.current?.action !== action) return false;
+    return clock.getNow().getTime() - lastSaveRef.current.timeMs < UNDO_TOAST_DURATION_MS;
+  }
 
   function saveChanges(changes: DayLogChange[], action: PeriodFlag): void {
     setQuestion(null);
     if (changes.length > 0) {
-      lastSavedActionRef.current = action;
+      lastSaveRef.current = { action, timeMs: clock.getNow().getTime() };
       saveLogChanges(changes, t(`period.saved.${action}`));
-    } else if (action !== lastSavedActionRef.current) {
+    } else if (!isUndoOffered(action)) {
       // After a double tap, this toast would replace the one with Undo.
       showToast({ message: t("period.alreadyLogged") });
     }

@@ -33,6 +33,16 @@ describe("Start", () => {
     expect(screen.getByText("Tap Start on your first day")).toBeOnTheScreen();
   });
 
+  it("answers a second tap once Undo has expired", async () => {
+    const { phone } = await launchTracker({ now: `${TODAY}T12:00:00.000Z` });
+    await pressLabel("Start");
+    phone.now = `${TODAY}T12:01:00.000Z`;
+
+    await pressLabel("Start");
+
+    expect(screen.getByText("That’s already logged")).toBeOnTheScreen();
+  });
+
   it("keeps Undo after a double tap", async () => {
     await launchTracker();
 
