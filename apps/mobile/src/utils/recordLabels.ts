@@ -11,3 +11,12 @@ export function getRatedSymptomLabel(
 export function getCravingLabel(t: TFunction<"records">, craving: string): string {
   return isSuggestedCraving(craving) ? t(`cravings.${craving}`) : craving;
 }
+
+export function describeCravings(
+  t: TFunction<"records">,
+  cravings: readonly string[],
+): string | null {
+  if (cravings.length === 0) return null;
+  const labels = cravings.map((craving) => getCravingLabel(t, craving));
+  return t("cravingSummary", { cravings: labels.join(t("cravingSeparator")) });
+}

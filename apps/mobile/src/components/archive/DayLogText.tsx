@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { joinLabels } from "../../utils/joinLabels";
-import { getCravingLabel } from "../../utils/recordLabels";
+import { describeCravings } from "../../utils/recordLabels";
 import { Text } from "../common/Text";
 
 /** A day's entries on one run of text, with its notes below. */
@@ -29,14 +29,12 @@ export function DayLogText({ dayLog }: { dayLog: DayLog }): ReactNode {
 
   const entries = joinLabels([
     ...listSymptoms(dayLog.symptoms).map(({ symptomId }) => tRecords(`symptoms.${symptomId}`)),
-    flow && t(`day.flow.${flow}`),
+    flow && tRecords(`flowSummaries.${flow}`),
     ...GYN_FLAGS.filter((flag) => gyn[flag]).map((flag) => tRecords(`gyn.${flag}`)),
     ovulationTest &&
       t("day.ovulationTest", { result: tRecords(`ovulationTests.${ovulationTest}`) }),
     describeExercise(dayLog),
-    ...dayLog.cravings.map((craving) =>
-      t("day.craving", { craving: getCravingLabel(tRecords, craving) }),
-    ),
+    describeCravings(tRecords, dayLog.cravings),
     describeSleep(dayLog),
   ]);
   const notes = joinLabels([dayLog.notes.trim(), gyn.notes.trim()]).replace(/\s+/g, " ");

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { joinLabels } from "../../utils/joinLabels";
-import { getCravingLabel } from "../../utils/recordLabels";
+import { describeCravings } from "../../utils/recordLabels";
 
 const MAX_NAMED_CRAVING_COUNT = 2;
 
@@ -23,15 +23,6 @@ export function useDayDetails(dayLog: DayLog): string {
     return sleepQuality && tRecords("categories.sleep");
   }
 
-  function describeCravings(): string | null {
-    if (cravings.length === 0) return null;
-    if (cravings.length > MAX_NAMED_CRAVING_COUNT) {
-      return t("summary.cravingCount", { cravingCount: cravings.length });
-    }
-    const labels = cravings.map((craving) => getCravingLabel(tRecords, craving));
-    return t("summary.cravings", { cravings: labels.join(t("summary.cravingSeparator")) });
-  }
-
   function describeExercise(): string | null {
     if (exercised === false) return t("dayLog:exercise.skipped");
     if (exerciseType && exerciseType !== "custom") return tRecords(`exerciseTypes.${exerciseType}`);
@@ -39,9 +30,11 @@ export function useDayDetails(dayLog: DayLog): string {
   }
 
   return joinLabels([
-    flow && t("summary.flow", { flow: tRecords(`flows.${flow}`) }),
+    flow && tRecords(`flowSummaries.${flow}`),
     describeSleep(),
-    describeCravings(),
+    cravings.length > MAX_NAMED_CRAVING_COUNT
+      ? t("summary.cravingCount", { cravingCount: cravings.length })
+      : describeCravings(tRecords, cravings),
     describeExercise(),
     dayLog.ovulationTest && tRecords("categories.ovulationTest"),
     hasGynRecord ? tRecords("categories.gynecology") : null,

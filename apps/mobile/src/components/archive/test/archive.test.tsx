@@ -40,6 +40,12 @@ it("lists every logged day by month, newest first, before a query", async () => 
   ]);
 });
 
+it("lists a day's cravings under one label", async () => {
+  await launchArchive({ "2027-03-02": { cravings: ["salty", "Pickles"] } });
+
+  expect(screen.getByText("Craving: Salty, Pickles")).toBeOnTheScreen();
+});
+
 it.each([
   ["頭痛", "今日は頭痛がひどい"],
   ["头痛", "今天头痛"],

@@ -151,6 +151,7 @@ describe("the day's summary", () => {
       { sleepHours: 6.5, gyn: { cystitis: true }, notes: "Private" },
       "Slept 6.5 h · Gynecology · Notes",
     ],
+    ["names the flow", { flow: "heavy" }, "Heavy flow"],
     ["names two cravings", { cravings: ["salty", "Pickles"] }, "Craving: Salty, Pickles"],
     ["counts three cravings", { cravings: ["salty", "sweet", "Pickles"] }, "3 cravings"],
     ["names a day without exercise", { exercised: false }, "No exercise"],
