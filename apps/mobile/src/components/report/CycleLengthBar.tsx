@@ -39,7 +39,7 @@ export function CycleLengthBar({
   const labelParts = [
     t("cycles.from", { date: formatDate(startDate, "long") }),
     t("common:dayCount", { count: cycleLength }),
-    t("cycle:history.periodLength", { count: periodLength }),
+    t("cycle:history.loggedPeriodDays", { count: periodLength }),
     kind === "gap" && t("cycles.gap"),
     kind !== "valid" && t("cycle:history.notCounted"),
   ];

@@ -61,6 +61,12 @@ describe("finding and figures", () => {
     expect(screen.getByLabelText("Assumed cycle, 28 days")).toBeOnTheScreen();
   });
 
+  it("does not call a period without an end a one-day period", async () => {
+    await launchOnTab("Report", { dayLogs: createStarts([28]) });
+
+    expect(screen.getByLabelText(/^Cycle from .* 1 period day logged$/)).toBeOnTheScreen();
+  });
+
   it("shows the medical disclaimer", async () => {
     await launchOnTab("Report", { dayLogs: createStarts([28]) });
 
