@@ -47,6 +47,17 @@ test("settings sheets", async ({ app, createAccounts, t }) => {
   await app.captureScreen("settings-delete-records-offline", { isFullHeight: true });
 });
 
+test("deleted account", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await app.launchApp(tracker);
+  await openSettings(app, t);
+
+  await app.getText(t("settings:deleteAccount.action")).click();
+  await app.pressButton(t("settings:deleteForever"));
+  await app.getText(t("auth:welcome.accountDeleted")).waitFor();
+  await app.captureScreen("sign-in-welcome-account-deleted", { isFullHeight: true });
+});
+
 test("legal documents", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("emptyTracker");
   await app.launchApp(tracker);

@@ -19,7 +19,7 @@ import type { AppServices } from "../services/appServices";
 import { ignoreError } from "../utils/ignoreError";
 import { createDeviceStore, DEFAULT_USER_SETTINGS } from "./deviceStore";
 import { openUserStores } from "./openUserStores";
-import type { Session, SessionState, StartupFailure } from "./session";
+import type { Session, SessionState, SignOutNotice, StartupFailure } from "./session";
 
 function classifyFailure(error: unknown): StartupFailure {
   if (error instanceof ApiError) return "network";
@@ -59,7 +59,7 @@ export function createSession({
 
   function handleSessionEnded(refusedToken: string): void {
     // A failed cleanup leaves the refused token stored, so the next launch repeats it.
-    if (refusedToken === getToken()) endSession("refused").catch(ignoreError);
+    if (refusedToken === getToken()) endSession("sessionEnded").catch(ignoreError);
   }
 
   async function closeStores(): Promise<void> {
@@ -68,18 +68,19 @@ export function createSession({
   }
 
   /** A refused session keeps the queue and intimate days for the same user's next sign-in. */
-  async function endSession(reason: "refused" | "signedOut"): Promise<void> {
+  async function endSession(notice: SignOutNotice | null): Promise<void> {
+    const isRefused = notice === "sessionEnded";
     const { userId } = deviceStore.state.getState();
     const storesClosed = closeStores();
-    setState({ status: "signedOut", hasSessionEnded: reason === "refused" });
+    setState({ status: "signedOut", notice });
     await storesClosed;
     if (userId) {
       await deleteQueryCache({ storage, userId });
-      await (reason === "refused" ? deleteSnapshot : deleteUserData)({ storage, userId });
+      await (isRefused ? deleteSnapshot : deleteUserData)({ storage, userId });
     }
     await tokenStore.deleteToken();
     await notifications.cancelAllNotifications();
-    if (reason === "signedOut") await deviceStore.updateSettings(DEFAULT_USER_SETTINGS);
+    if (!isRefused) await deviceStore.updateSettings(DEFAULT_USER_SETTINGS);
   }
 
   async function openSession(token: string, userId: string): Promise<void> {
@@ -93,7 +94,7 @@ export function createSession({
       const stores = await openUserStores({ userId, api: userApi, storage, clock }, deviceStore);
       setState({ status: "signedIn", token, stores });
     } catch (error) {
-      if (hasErrorCode(error, "session_ended")) await endSession("refused");
+      if (hasErrorCode(error, "session_ended")) await endSession("sessionEnded");
       else setState({ status: "failed", token, failure: classifyFailure(error) });
     }
   }
@@ -118,7 +119,7 @@ export function createSession({
       if (!userId) await tokenStore.deleteToken();
       const token = await tokenStore.getToken();
       if (token && userId) await openSession(token, userId);
-      else setState({ status: "signedOut", hasSessionEnded: userId !== null });
+      else setState({ status: "signedOut", notice: userId ? "sessionEnded" : null });
     } catch {
       setState({ status: "failed", token: null, failure: "storage" });
     }
@@ -151,15 +152,15 @@ export function createSession({
       // Without a connection the server keeps the session, but no device holds its token.
       api.signOut().catch(ignoreError);
       if (state.getState().status === "needsAccount") {
-        setState({ status: "signedOut", hasSessionEnded: false });
+        setState({ status: "signedOut", notice: null });
       } else {
-        await endSession("signedOut");
+        await endSession(null);
       }
     },
     async deleteAccount() {
       const { userId } = deviceStore.state.getState();
       await api.deleteAccount();
-      if (userId === deviceStore.state.getState().userId) await endSession("signedOut");
+      if (userId === deviceStore.state.getState().userId) await endSession("accountDeleted");
     },
   };
 }

@@ -6,9 +6,12 @@ import type { UserStores } from "./openUserStores";
 
 export type StartupFailure = "network" | "storage" | "damagedData" | "newerData";
 
+/** Why Welcome is shown, when the user did not sign out. */
+export type SignOutNotice = "sessionEnded" | "accountDeleted";
+
 export type SessionState =
   | { status: "restoring" }
-  | { status: "signedOut"; hasSessionEnded: boolean }
+  | { status: "signedOut"; notice: SignOutNotice | null }
   | { status: "needsAccount"; token: string; suggestedName: string }
   | { status: "failed"; token: string | null; failure: StartupFailure }
   | { status: "signedIn"; token: string; stores: UserStores };

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import Check from "lucide-react-native/icons/check";
 import LogIn from "lucide-react-native/icons/log-in";
 import Mail from "lucide-react-native/icons/mail";
 import type { ReactNode } from "react";
@@ -21,9 +22,8 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation("auth");
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const hasSessionEnded = useStore(
-    useSession().state,
-    (state) => state.status === "signedOut" && state.hasSessionEnded,
+  const notice = useStore(useSession().state, (state) =>
+    state.status === "signedOut" ? state.notice : null,
   );
 
   return (
@@ -44,7 +44,12 @@ export function WelcomeScreen(): ReactNode {
         >
           <StepHeading title={t("welcome.title")}>{t("welcome.subtitle")}</StepHeading>
           <View className="gap-3 px-2 pt-5 pb-4">
-            {hasSessionEnded && <Banner icon={LogIn} message={t("welcome.sessionEnded")} />}
+            {notice === "sessionEnded" && (
+              <Banner icon={LogIn} message={t("welcome.sessionEnded")} />
+            )}
+            {notice === "accountDeleted" && (
+              <Banner icon={Check} tone="accentSoft" message={t("welcome.accountDeleted")} />
+            )}
             <Button
               icon={Mail}
               label={t("welcome.continueWith.email")}

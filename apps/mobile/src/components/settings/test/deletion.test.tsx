@@ -114,6 +114,14 @@ describe("an expired tracker", () => {
   });
 });
 
+it("confirms a deleted account on Welcome", async () => {
+  await launchTracker();
+
+  await deleteAccount();
+
+  expect(screen.getByText("Your account is deleted.")).toBeOnTheScreen();
+});
+
 it("lets an unlinked partner delete the account", async () => {
   const { partner } = await createAccounts("unlinkedPartner");
   await launchSettings(partner);
