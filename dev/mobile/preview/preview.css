@@ -2,3 +2,21 @@
 textarea {
   field-sizing: content;
 }
+
+/* A desktop window shows the app at a phone's size. */
+@media (min-width: 600px) {
+  body {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    background: #2b3637;
+  }
+
+  body > #root {
+    position: relative;
+    max-width: 390px;
+    max-height: min(844px, 100% - 24px);
+    overflow: hidden;
+    border-radius: 16px;
+  }
+}

@@ -1,5 +1,5 @@
 import { addDays, type LocalDate, listWeekDates } from "@twotide/domain";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 
 import { useToday } from "../../contexts/ClockContext";
@@ -15,7 +15,7 @@ type WeekStripProps = { selectedDate: LocalDate; onSelect: (date: LocalDate) => 
 
 export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactNode {
   const { firstWeekday } = useLocale();
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const today = useToday();
   const [selectedWeekStart = selectedDate] = listWeekDates(selectedDate, firstWeekday);
   const weekStarts = Array.from({ length: 2 * NEARBY_WEEK_COUNT + 1 }, (_, index) =>
@@ -39,9 +39,9 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps): ReactNode
   }
 
   return (
-    <View className="-mx-4">
+    <View className="-mx-4" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <FlatList
-        key={selectedWeekStart}
+        key={`${selectedWeekStart}/${Math.round(width)}`}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
