@@ -117,10 +117,10 @@ test("edit period days", async ({ app, createAccounts, locale, t }) => {
   await openCalendar(app, t, tracker);
   await app.getText(t("calendar:upcoming.fertileNote")).waitFor();
   await app.pressButton(t("cycle:editPeriods.title"));
-  await app.captureScreen("editPeriods-unchanged");
+  await app.captureScreen("edit-periods-unchanged");
 
   await getDay(app, locale, "2027-03-05", "checkbox").click();
   await app.pressButton(t("common:actions.previousMonth"));
   await getDay(app, locale, "2027-02-03", "checkbox").click();
-  await app.captureScreen("editPeriods-changed", { isFullHeight: true });
+  await app.captureScreen("edit-periods-changed", { isFullHeight: true });
 });

@@ -41,7 +41,7 @@ test("report and history without cycles", async ({ app, createAccounts, t }) => 
   await app.captureScreen("report-empty");
 
   await openHistory(app, t);
-  await app.captureScreen("cycleHistory-empty");
+  await app.captureScreen("cycle-history-empty");
 });
 
 test("report and history with a gap", async ({ app, createAccounts, t }) => {
@@ -61,12 +61,12 @@ test("report and history with a gap", async ({ app, createAccounts, t }) => {
   await app.captureScreen("report-gap", { isFullHeight: true });
 
   await openHistory(app, t);
-  await app.captureScreen("cycleHistory-list", { isFullHeight: true });
+  await app.captureScreen("cycle-history-list", { isFullHeight: true });
   await app.page
     .getByRole("button", { name: t("common:dayCount", { count: 28 }) })
     .first()
     .click();
-  await app.captureScreen("cycleHistory-cycle");
+  await app.captureScreen("cycle-history-cycle");
 });
 
 test("cycle settings", async ({ app, createAccounts, t }) => {
@@ -75,7 +75,7 @@ test("cycle settings", async ({ app, createAccounts, t }) => {
   await app.pressButton(t("common:settings"));
   await app.page.getByRole("button", { name: t("cycle:settings.title") }).click();
   await app.pressControl("switch", t("cycle:settings.pause"));
-  await app.captureScreen("cycleSettings-paused", { isFullHeight: true });
+  await app.captureScreen("cycle-settings-paused", { isFullHeight: true });
 });
 
 test("report with one cycle", async ({ app, createAccounts, t }) => {

@@ -1,5 +1,6 @@
 import { addDays } from "@twotide/domain";
 
+import { failFileSharing, stallStorageWrites } from "../support/browserFaults";
 import { putDayLogs, test } from "../support/fixtures";
 
 function createClueFile() {
@@ -85,7 +86,28 @@ test("import states", async ({ app, createAccounts, t }) => {
   await captureStep(app, t("importExport:skipped.reasons.invalidDate"), "import-skipped");
 });
 
-test("import before the first pull", async ({ app, createAccounts, t }) => {
+test("import progress", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await openImport(app, tracker, t);
+  await selectFile(app, t("importExport:import.chooseFile"), SPREADSHEET);
+  await app.getText(t("importExport:preview.confirm")).waitFor();
+
+  await app.page.evaluate(stallStorageWrites);
+  await app.pressButton(t("importExport:preview.confirm"));
+  await captureStep(app, t("importExport:progress.title"), "import-progress");
+});
+
+test("import during the first pull", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await app.page.route("**/daylogs?*", () => undefined);
+  await openImport(app, tracker, t);
+
+  await selectFile(app, t("importExport:import.chooseFile"), SPREADSHEET);
+  await app.getText(t("importExport:start.title")).waitFor({ state: "hidden" });
+  await app.captureScreen("import-loading");
+});
+
+test("import after a failed first pull", async ({ app, createAccounts, t }) => {
   const { tracker } = await createAccounts("emptyTracker");
   await app.page.route("**/daylogs?*", (route) => route.abort());
   await openImport(app, tracker, t);
@@ -100,6 +122,10 @@ test("export", async ({ app, createAccounts, t }) => {
   await app.pressButton(t("common:settings"));
   await app.pressButton(t("settings:records.export"));
   await captureStep(app, t("importExport:export.heading"), "export-formats");
+
+  await app.page.evaluate(failFileSharing);
+  await app.pressButton(t("importExport:export.action"));
+  await captureStep(app, t("importExport:export.error"), "export-error");
 
   await app.pressButton(t("common:actions.back"));
   await app.setNetworkStatus("offline");

@@ -1,23 +1,15 @@
+import { failDateFormatting, failStorageReads } from "../support/browserFaults";
 import { test } from "../support/fixtures";
 
-const STORED_ACCOUNT_BY_FAILURE = {
-  damagedData: '{"version":1,"val',
-  newerData: '{"version":2,"value":{}}',
-};
+const UNREADABLE_ACCOUNTS = [
+  { name: "damaged-data", failure: "damagedData", storedText: '{"version":1,"val' },
+  { name: "newer-data", failure: "newerData", storedText: '{"version":2,"value":{}}' },
+];
 
 /** Runs in the page. */
 function overwriteAccount(storedText) {
   const accountKey = Object.keys(localStorage).find((key) => key.endsWith("snapshot/account"));
   localStorage.setItem(accountKey, storedText);
-}
-
-/** Runs in the page. */
-function failStorageReads() {
-  const { getItem } = Storage.prototype;
-  Storage.prototype.getItem = function (key) {
-    if (key.startsWith("twotide/")) throw new Error(`Cannot read ${key}`);
-    return getItem.call(this, key);
-  };
 }
 
 test("startup without a network", async ({ app, createAccounts, t }) => {
@@ -35,8 +27,8 @@ test("startup with failing storage", async ({ app, t }) => {
   await app.captureScreen("startup-storage", { isFullHeight: true });
 });
 
-for (const [failure, storedText] of Object.entries(STORED_ACCOUNT_BY_FAILURE)) {
-  test(`startup with ${failure}`, async ({ app, createAccounts, t }) => {
+for (const { name, failure, storedText } of UNREADABLE_ACCOUNTS) {
+  test(`startup with ${name}`, async ({ app, createAccounts, t }) => {
     const { tracker } = await createAccounts("emptyTracker");
     await app.launchApp(tracker);
     await app.getText(t("home:steps.addPeriod.title")).waitFor();
@@ -44,6 +36,17 @@ for (const [failure, storedText] of Object.entries(STORED_ACCOUNT_BY_FAILURE)) {
     await app.page.addInitScript(overwriteAccount, storedText);
     await app.launchApp();
     await app.getText(t(`sync:startup.${failure}.title`)).waitFor();
-    await app.captureScreen(`startup-${failure}`, { isFullHeight: true });
+    await app.captureScreen(`startup-${name}`, { isFullHeight: true });
   });
 }
+
+test("render error", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("emptyTracker");
+  await app.launchApp(tracker);
+  await app.getText(t("home:steps.addPeriod.title")).waitFor();
+
+  await app.page.evaluate(failDateFormatting);
+  await app.openTab(t("common:tabs.calendar"));
+  await app.getText(t("sync:renderError.title")).waitFor();
+  await app.captureScreen("render-error", { isFullHeight: true });
+});

@@ -10,7 +10,7 @@ const FULL_HEIGHT = { isFullHeight: true };
 test("welcome @main", async ({ app, t }) => {
   await app.launchApp();
   await app.getText(t("auth:welcome.continueWith.google")).waitFor();
-  await app.captureScreen("signIn-welcome", FULL_HEIGHT);
+  await app.captureScreen("sign-in-welcome", FULL_HEIGHT);
 });
 
 test("welcome states", async ({ app, language, t }) => {
@@ -20,55 +20,55 @@ test("welcome states", async ({ app, language, t }) => {
   await app.setNetworkStatus("stalled");
   await app.launchApp(null, { deviceSettings });
   await app.getText(t("auth:welcome.sessionEnded")).waitFor();
-  await app.captureScreen("signIn-welcome-loading", FULL_HEIGHT);
+  await app.captureScreen("sign-in-welcome-loading", FULL_HEIGHT);
 
   await app.setNetworkStatus("offline");
   await app.launchApp(null, { fakeStates });
   await app.getText(t("auth:welcome.providersFailed")).waitFor();
-  await app.captureScreen("signIn-welcome-offline", FULL_HEIGHT);
+  await app.captureScreen("sign-in-welcome-offline", FULL_HEIGHT);
 
   await app.setNetworkStatus("online");
   await app.getText(t("auth:welcome.continueWith.google")).waitFor();
-  await app.captureScreen("signIn-welcome-session-ended", FULL_HEIGHT);
+  await app.captureScreen("sign-in-welcome-session-ended", FULL_HEIGHT);
 
   await app.pressButton(t("auth:welcome.continueWith.google"));
   await app.getText(t("common:errors.unexpected")).waitFor();
-  await app.captureScreen("signIn-welcome-provider-error", FULL_HEIGHT);
+  await app.captureScreen("sign-in-welcome-provider-error", FULL_HEIGHT);
 
   await app.pressButton(t("auth:welcome.language", { name: LANGUAGE_NAMES[language] }));
-  await app.captureScreen("signIn-language");
+  await app.captureScreen("sign-in-language");
 });
 
 test("email and code", async ({ app, devClient, t }) => {
   await app.launchApp();
   await app.pressButton(t("auth:welcome.continueWith.email"));
-  await app.captureScreen("signIn-email");
+  await app.captureScreen("sign-in-email");
 
   await app.typeText(t("auth:email.label"), "mina@example");
   await app.pressButton(t("auth:email.send"));
-  await app.captureScreen("signIn-email-invalid", FULL_HEIGHT);
+  await app.captureScreen("sign-in-email-invalid", FULL_HEIGHT);
 
   await app.typeText(t("auth:email.label"), EMAIL);
   await app.pressButton(t("auth:email.send"));
   await app.typeText(t("auth:code.label"), "48");
-  await app.captureScreen("signIn-code", FULL_HEIGHT);
+  await app.captureScreen("sign-in-code", FULL_HEIGHT);
 
   const code = await devClient.getEmailCode(EMAIL);
   await app.setNetworkStatus("offline");
   await app.typeText(t("auth:code.label"), code === "482915" ? "482916" : "482915");
   await app.getText(t("common:errors.network")).waitFor();
-  await app.captureScreen("signIn-code-offline", FULL_HEIGHT);
+  await app.captureScreen("sign-in-code-offline", FULL_HEIGHT);
 
   await app.setNetworkStatus("online");
   await app.page.clock.setSystemTime("2027-03-24T19:05:00Z");
   await app.pressButton(t("common:actions.retry"));
   await app.getText(t("auth:code.invalid")).waitFor();
   await app.getText(t("auth:code.resend")).waitFor();
-  await app.captureScreen("signIn-code-refused", FULL_HEIGHT);
+  await app.captureScreen("sign-in-code-refused", FULL_HEIGHT);
 
   await app.setNetworkStatus("stalled");
   await app.typeText(t("auth:code.label"), code);
-  await app.captureScreen("signIn-code-checking", FULL_HEIGHT);
+  await app.captureScreen("sign-in-code-checking", FULL_HEIGHT);
 });
 
 test("signup and onboarding @main", async ({ app, locale, t }) => {
@@ -76,14 +76,14 @@ test("signup and onboarding @main", async ({ app, locale, t }) => {
   await app.launchApp(null, { fakeStates: { identity } });
   await app.pressButton(t("auth:welcome.continueWith.apple"));
   await app.getText(t("auth:account.title")).waitFor();
-  await app.captureScreen("signIn-role", FULL_HEIGHT);
+  await app.captureScreen("sign-in-role", FULL_HEIGHT);
 
   await app.pressControl("radio", t("auth:account.roles.partner.title"));
-  await app.captureScreen("signIn-role-partner", FULL_HEIGHT);
+  await app.captureScreen("sign-in-role-partner", FULL_HEIGHT);
 
   await app.pressControl("radio", t("auth:account.roles.tracker.title"));
   await app.pressControl("checkbox", t("auth:account.consent"));
-  await app.captureScreen("signIn-role-tracker", FULL_HEIGHT);
+  await app.captureScreen("sign-in-role-tracker", FULL_HEIGHT);
 
   await app.pressButton(t("common:actions.continue"));
   await app.pressButton(createFormatter(locale, "UTC").formatDate("2027-03-01", "longWithWeekday"));

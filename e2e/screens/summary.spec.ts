@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 
+import { failFileSharing } from "../support/browserFaults";
 import { putDayLogs, test } from "../support/fixtures";
 
 const LONG_NOTES = {
@@ -55,4 +56,21 @@ test("summary states", async ({ app, createAccounts, language, t }) => {
   await app.pressControl("switch", t("summary:includeNotes"));
   await app.captureScreen("summary-long", { isFullHeight: true });
   await capturePdf(app, "summary-long", t);
+});
+
+test("summary during the first pull", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("soloTracker");
+  await app.page.route("**/daylogs?*", () => undefined);
+  await openSummary(app, tracker, t);
+  await app.captureScreen("summary-loading");
+});
+
+test("summary with a failed PDF", async ({ app, createAccounts, t }) => {
+  const { tracker } = await createAccounts("soloTracker");
+  await openSummary(app, tracker, t);
+
+  await app.page.evaluate(failFileSharing);
+  await app.pressButton(t("summary:share"));
+  await app.getText(t("summary:shareError")).waitFor();
+  await app.captureScreen("summary-share-error");
 });
