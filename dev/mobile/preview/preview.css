@@ -9,7 +9,6 @@ textarea {
     display: flex;
     align-items: center;
     justify-content: center;
-    background: #2b3637;
   }
 
   body > #root {
@@ -18,5 +17,6 @@ textarea {
     max-height: min(844px, 100% - 24px);
     overflow: hidden;
     border-radius: 16px;
+    box-shadow: 0 0 0 100vmax #2b3637;
   }
 }
