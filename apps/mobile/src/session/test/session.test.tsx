@@ -5,7 +5,7 @@ import { createTestPhone } from "../../../test/createTestPhone";
 import { launchApp, pressButton, pressLabel, restartApp, typeText } from "../../../test/launchApp";
 import { launchTracker } from "../../../test/launchTracker";
 import { createAccounts, devClient, TODAY } from "../../../test/testApi";
-import { openCodeScreen } from "../../components/auth/test/signInSteps";
+import { openCodeScreen } from "../../components/auth/test/signInHelpers";
 import { DEVICE_STORAGE_KEY } from "../deviceStore";
 
 const DAMAGED_DATA_TITLE = "Some saved data can’t be read";

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { pressLabel } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
 import { createAccounts } from "../../../../test/testApi";
-import { launchSettings } from "../../settings/test/settingsDriver";
+import { launchSettings } from "../../settings/test/settingsHelpers";
 
 const LOCKED_TITLE = "Twotide is locked";
 

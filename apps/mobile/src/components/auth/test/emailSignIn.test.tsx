@@ -3,7 +3,7 @@ import { ApiError, EMAIL_CODE_MAX_ATTEMPTS } from "@twotide/contracts";
 
 import { launchApp, pressButton, typeText } from "../../../../test/launchApp";
 import { devClient, TODAY } from "../../../../test/testApi";
-import { createEmail, openCodeScreen, submitEmail } from "./signInSteps";
+import { createEmail, openCodeScreen, submitEmail } from "./signInHelpers";
 
 async function enterWrongCode(code, attemptCount = 1) {
   for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex++) {

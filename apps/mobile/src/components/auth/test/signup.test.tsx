@@ -9,7 +9,7 @@ import {
   typeText,
 } from "../../../../test/launchApp";
 import { devClient } from "../../../../test/testApi";
-import { createEmail, openAccountForm, openCodeScreen, submitTrackerForm } from "./signInSteps";
+import { createEmail, openAccountForm, openCodeScreen, submitTrackerForm } from "./signInHelpers";
 
 describe("the account form", () => {
   it("preselects no role", async () => {

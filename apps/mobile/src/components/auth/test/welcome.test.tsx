@@ -12,7 +12,7 @@ import {
   typeText,
 } from "../../../../test/launchApp";
 import { createAccounts } from "../../../../test/testApi";
-import { openCodeScreen } from "./signInSteps";
+import { openCodeScreen } from "./signInHelpers";
 
 function launchWithIdentity(identity = {}) {
   return launchApp(

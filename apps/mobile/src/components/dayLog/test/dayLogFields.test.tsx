@@ -4,8 +4,8 @@ import { MAX_CRAVING_COUNT } from "@twotide/domain";
 import { pressLabel, typeText } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
 import { TODAY } from "../../../../test/testApi";
-import { waitForServerLogs } from "../../home/test/trackerDriver";
-import { launchDayLog, pressLabels } from "./dayLogDriver";
+import { waitForServerLogs } from "../../home/test/homeHelpers";
+import { launchDayLog, pressLabels } from "./dayLogHelpers";
 
 it("logs a mood and a symptom in 3 taps from Home, which then summarizes them", async () => {
   await launchTracker();

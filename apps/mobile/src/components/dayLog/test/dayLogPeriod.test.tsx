@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { restartApp } from "../../../../test/launchApp";
 import { END, START, TODAY } from "../../../../test/testApi";
-import { launchDayLog, pressLabels } from "./dayLogDriver";
+import { launchDayLog, pressLabels } from "./dayLogHelpers";
 
 it("offers no flow outside a period", async () => {
   await launchDayLog({ dayLogs: { "2027-03-01": START } });

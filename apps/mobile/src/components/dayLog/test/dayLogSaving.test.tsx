@@ -4,8 +4,8 @@ import { MAX_NOTES_LENGTH } from "@twotide/domain";
 import { createTestPhone } from "../../../../test/createTestPhone";
 import { launchApp, launchSignedIn, pressLabel, typeText } from "../../../../test/launchApp";
 import { createAccounts, NOW, putDayLogs, TODAY } from "../../../../test/testApi";
-import { openTodayLog, waitForServerLogs } from "../../home/test/trackerDriver";
-import { launchDayLog } from "./dayLogDriver";
+import { openTodayLog, waitForServerLogs } from "../../home/test/homeHelpers";
+import { launchDayLog } from "./dayLogHelpers";
 
 /** Types within one save interval, so that only the first character is stored yet. */
 async function typeBufferedText(label, text) {

@@ -3,8 +3,8 @@ import { screen, within } from "@testing-library/react-native";
 import { launchSignedIn, pressLabel } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
 import { createAccounts, TODAY } from "../../../../test/testApi";
-import { openTodayLog } from "../../home/test/trackerDriver";
-import { launchDayLog } from "./dayLogDriver";
+import { openTodayLog } from "../../home/test/homeHelpers";
+import { launchDayLog } from "./dayLogHelpers";
 
 /** Returns the titles of the sections whose tag reads `tagText`. */
 function listSections(tagText) {

@@ -4,7 +4,7 @@ import backup from "@twotide/import-export/test/fixtures/twotide-v1.json";
 import { launchSignedIn, pressLabel } from "../../../../test/launchApp";
 import { launchBeforeFirstPull } from "../../../../test/launchBeforeFirstPull";
 import { createAccounts, NOW, putDayLogs } from "../../../../test/testApi";
-import { confirmImport, openImport, selectFile } from "../../import/test/importDriver";
+import { confirmImport, openImport, selectFile } from "../../import/test/importHelpers";
 
 async function createTrackerWithEveryField() {
   const { tracker } = await createAccounts("emptyTracker");

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { pressLabel } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
 import { devClient, START } from "../../../../test/testApi";
-import { waitForServerLogs } from "./trackerDriver";
+import { waitForServerLogs } from "./homeHelpers";
 
 it("stores the local date on an evening when UTC is a day ahead", async () => {
   const phoneOptions = { now: "2026-04-28T21:30:00-04:00", timeZone: "America/Toronto" };

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { pressLabel } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
 import { START } from "../../../../test/testApi";
-import { openTodayLog } from "./trackerDriver";
+import { openTodayLog } from "./homeHelpers";
 
 describe("prediction details", () => {
   it("give the likely range with the reason for an assumed length", async () => {

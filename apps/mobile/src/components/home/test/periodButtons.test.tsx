@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { openTab, pressLabel, restartApp } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
 import { END, ONGOING, START, TODAY } from "../../../../test/testApi";
-import { waitForServerLogs } from "./trackerDriver";
+import { waitForServerLogs } from "./homeHelpers";
 
 describe("Start", () => {
   it("acceptance check 1: marks today as a period day and predicts the next in 28 days", async () => {

@@ -5,7 +5,7 @@ import { listDates, listPeriods } from "@twotide/domain";
 import { pressLabel } from "../../../../test/launchApp";
 import { launchBeforeFirstPull } from "../../../../test/launchBeforeFirstPull";
 import { createAccounts, TODAY } from "../../../../test/testApi";
-import { confirmImport, listLogUploads, openImport, selectFile } from "./importDriver";
+import { confirmImport, listLogUploads, openImport, selectFile } from "./importHelpers";
 
 const MARCH_PERIOD = "Start,End\n2027-03-01,2027-03-05";
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { MAX_IMPORT_BYTES } from "@twotide/import-export";
 
-import { listLogUploads, openImport, selectFile } from "./importDriver";
+import { listLogUploads, openImport, selectFile } from "./importHelpers";
 
 describe("a refused file", () => {
   it.each([

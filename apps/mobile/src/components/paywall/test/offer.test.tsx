@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { launchSignedIn, openTab, pressLabel, restartApp } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
 import { createAccounts, TODAY } from "../../../../test/testApi";
-import { createStoreSubscription, launchPaywall, subscribeOnServer } from "./paywallDriver";
+import { createStoreSubscription, launchPaywall, subscribeOnServer } from "./paywallHelpers";
 
 const YEARLY_LABEL = "Yearly, $29.99, $2.50 a month, Save 37%";
 

@@ -8,7 +8,7 @@ import {
   SUBSCRIBE_LABEL,
   SUBSCRIBED_TITLE,
   subscribeOnServer,
-} from "./paywallDriver";
+} from "./paywallHelpers";
 
 function waitForServerEntitlement(account, expectedFields) {
   return waitFor(async () =>

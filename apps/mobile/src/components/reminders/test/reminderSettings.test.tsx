@@ -7,7 +7,7 @@ import {
   launchWithReminders,
   WITH_DETAIL,
   waitForNotifications,
-} from "./reminderDriver";
+} from "./reminderHelpers";
 
 const DENIED_TEXT = "Notifications are off for Twotide, so reminders can’t arrive.";
 

@@ -6,7 +6,7 @@ import {
   launchWithReminders,
   WITH_DETAIL,
   waitForNotifications,
-} from "./reminderDriver";
+} from "./reminderHelpers";
 
 function getMorningInstant(date, utcOffset = "Z") {
   return new Date(`${date}T09:00${utcOffset}`).toISOString();

@@ -4,7 +4,7 @@ import { DEFAULT_CYCLE_SETTINGS } from "@twotide/domain";
 import { openTab, pressLabel, restartApp, waitUntilStored } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
 import { createAccounts, devClient, TODAY } from "../../../../test/testApi";
-import { launchSettings, WELCOME_TEXT, waitForClearedPhone } from "./settingsDriver";
+import { launchSettings, WELCOME_TEXT, waitForClearedPhone } from "./settingsHelpers";
 
 function launchExpiredTracker() {
   return launchTracker({ scenario: "expiredCouple" });

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { pressLabel, restartApp, typeText } from "../../../../test/launchApp";
 import { createAccounts } from "../../../../test/testApi";
-import { launchSettings } from "./settingsDriver";
+import { launchSettings } from "./settingsHelpers";
 
 const TRACKER_ONLY_TITLES =
   /^(Period reminders|Intimate days on calendar|Cycle and predictions|Import from another app|Export your records|Delete records)$/;

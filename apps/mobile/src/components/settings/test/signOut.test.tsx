@@ -10,7 +10,7 @@ import {
   typeText,
 } from "../../../../test/launchApp";
 import { createAccounts, devClient, http, TODAY } from "../../../../test/testApi";
-import { launchSettings, WELCOME_TEXT, waitForClearedPhone } from "./settingsDriver";
+import { launchSettings, WELCOME_TEXT, waitForClearedPhone } from "./settingsHelpers";
 
 async function openSignOutSheet() {
   await pressLabel("Settings");

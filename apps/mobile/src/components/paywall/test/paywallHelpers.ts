@@ -1,5 +1,5 @@
 import { pressLabel } from "../../../../test/launchApp";
-import { launchSettings } from "../../settings/test/settingsDriver";
+import { launchSettings } from "../../settings/test/settingsHelpers";
 
 export const SUBSCRIBE_LABEL = "Subscribe with 7 days free";
 export const SUBSCRIBED_TITLE = "You’re subscribed";

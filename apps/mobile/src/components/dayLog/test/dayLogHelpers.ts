@@ -1,6 +1,6 @@
 import { pressLabel } from "../../../../test/launchApp";
 import { launchTracker } from "../../../../test/launchTracker";
-import { openTodayLog } from "../../home/test/trackerDriver";
+import { openTodayLog } from "../../home/test/homeHelpers";
 
 /** Takes the options of `launchTracker`, and opens today's Day Log. */
 export async function launchDayLog(options) {
