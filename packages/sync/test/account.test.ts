@@ -35,9 +35,11 @@ describe("opening the store", () => {
   });
 
   it("rejects with the ApiError when the account request fails", async ({ server, tracker }) => {
-    const transport = () => Promise.reject(new ApiError(null));
+    const rejectRequest = () => Promise.reject(new ApiError(null));
 
-    await expect(createDevice(server, { ...tracker, transport })).rejects.toBeInstanceOf(ApiError);
+    await expect(
+      createDevice(server, { ...tracker, transport: rejectRequest }),
+    ).rejects.toBeInstanceOf(ApiError);
   });
 });
 
