@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "vitest/config";
 
 const ROUTE_TESTS = "apps/backend/feature/**/*.test.ts";
@@ -5,6 +7,8 @@ const TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
 
 export default defineConfig({
   test: {
+    // Each worker has a pool of connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(availableParallelism(), 6),
     projects: [
       { test: { name: "packages", include: ["packages/**/*.test.ts"], ...TIMEOUTS } },
       {

@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const path = require("node:path");
 
 const ESM_PACKAGES = [
@@ -38,4 +39,8 @@ module.exports = {
   globalSetup: "<rootDir>/test/startApiServers.js",
   globalTeardown: "<rootDir>/test/stopApiServers.js",
   testTimeout: 120_000,
+  // Each worker has a pool of connections, and PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(availableParallelism(), 6),
+  // A worker retains the modules of every file that it has run.
+  workerIdleMemoryLimit: "1GB",
 };
